@@ -1,0 +1,10 @@
+export interface ExportedFile {
+  name: string;
+  mimeType: 'application/json' | 'text/csv';
+  content: string;
+}
+
+export interface FileExporter {
+  /** Offers `file` as UTF-8 through the system's save sheet, and resolves when the sheet closes. */
+  exportFile(file: ExportedFile): Promise<void>;
+}

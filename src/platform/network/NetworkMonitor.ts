@@ -1,0 +1,5 @@
+export interface NetworkMonitor {
+  isOnline(): boolean;
+  /** Calls `listener` on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
