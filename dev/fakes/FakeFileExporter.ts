@@ -1,0 +1,21 @@
+import type {
+  ExportedFile,
+  FileExporter,
+} from '../../src/platform/export/FileExporter';
+
+export class FakeFileExporter implements FileExporter {
+  readonly exportedFiles: ExportedFile[] = [];
+  isFailing = false;
+
+  constructor(private readonly onChange?: () => void) {}
+
+  async exportFile(file: ExportedFile): Promise<void> {
+    if (this.isFailing) {
+      throw new Error(
+        `exportFile(${file.name}) failed because isFailing is set`,
+      );
+    }
+    this.exportedFiles.push(file);
+    this.onChange?.();
+  }
+}
