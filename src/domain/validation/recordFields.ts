@@ -1,0 +1,104 @@
+import pickBy from 'lodash-es/pickBy';
+import {findEventType, recordCategories} from '../catalog';
+import {isLocalDate, MIN_RECORD_DATE} from '../dates';
+import {findQualification} from '../qualifications';
+import type {LocalDate, RecordFields} from '../types';
+import {type DistanceError, findDistanceRangeError} from './distance';
+import {findTextError, type TextError} from './text';
+
+export const MAX_TITLE_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 500;
+
+/** Holds a key for each invalid field only. */
+export type RecordErrors = {
+  categoryId?: 'required' | 'unknown_category';
+  title?: 'required' | TextError;
+  date?: 'invalid_date' | 'date_too_early' | 'date_in_future';
+  note?: TextError;
+  distanceKm?: DistanceError;
+  qualificationCode?: 'required' | 'unknown_qualification' | 'not_allowed';
+  eventTypes?: 'unknown_event_type' | 'duplicate_event_type';
+};
+
+export interface RecordValidationContext {
+  today: LocalDate;
+  /** The date that an edited record already has, which is not checked again. */
+  storedDate?: LocalDate;
+}
+
+export type UncheckedRecordFields = Omit<RecordFields, 'categoryId'> & {
+  categoryId: string | null;
+};
+
+/** Applies the server's rules to `fields` as given, with no trimming or normalization. */
+export function findRecordErrors(
+  fields: UncheckedRecordFields,
+  context: RecordValidationContext,
+): RecordErrors {
+  const {title, note, distanceKm} = fields;
+  const errors: RecordErrors = {
+    categoryId: findCategoryError(fields.categoryId),
+    title: title === '' ? 'required' : findTextError(title, MAX_TITLE_LENGTH),
+    date: findDateError(fields.date, context),
+    note: findTextError(note ?? '', MAX_NOTE_LENGTH),
+    distanceKm:
+      distanceKm === null ? undefined : findDistanceRangeError(distanceKm),
+    qualificationCode: findQualificationError(fields),
+    eventTypes: findEventTypesError(fields),
+  };
+  return pickBy(errors);
+}
+
+function findCategoryError(
+  categoryId: string | null,
+): RecordErrors['categoryId'] {
+  if (categoryId === null) {
+    return 'required';
+  }
+  return recordCategories.some(({id}) => id === categoryId)
+    ? undefined
+    : 'unknown_category';
+}
+
+function findDateError(
+  date: string,
+  {today, storedDate}: RecordValidationContext,
+): RecordErrors['date'] {
+  if (date === storedDate) {
+    return undefined;
+  }
+  if (!isLocalDate(date)) {
+    return 'invalid_date';
+  }
+  if (date < MIN_RECORD_DATE) {
+    return 'date_too_early';
+  }
+  return date > today ? 'date_in_future' : undefined;
+}
+
+function findQualificationError({
+  categoryId,
+  qualificationCode,
+}: UncheckedRecordFields): RecordErrors['qualificationCode'] {
+  if (categoryId !== 'qualification') {
+    return qualificationCode === null ? undefined : 'not_allowed';
+  }
+  if (qualificationCode === null) {
+    return 'required';
+  }
+  return findQualification(qualificationCode)
+    ? undefined
+    : 'unknown_qualification';
+}
+
+function findEventTypesError({
+  categoryId,
+  eventTypes,
+}: UncheckedRecordFields): RecordErrors['eventTypes'] {
+  if (eventTypes.some(id => findEventType(id)?.categoryId !== categoryId)) {
+    return 'unknown_event_type';
+  }
+  return new Set(eventTypes).size < eventTypes.length
+    ? 'duplicate_event_type'
+    : undefined;
+}
