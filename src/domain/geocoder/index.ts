@@ -1,0 +1,1 @@
+export {findDistrict, type DistrictResult} from './findDistrict';
