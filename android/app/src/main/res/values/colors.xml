@@ -1,4 +1,4 @@
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="app_background">#F5F5F5</color>
+  <color name="app_primary">#1976D2</color>
 </resources>

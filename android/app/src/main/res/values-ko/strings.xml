@@ -1,0 +1,3 @@
+<resources>
+  <string name="app_name">도토리</string>
+</resources>
