@@ -1,0 +1,6 @@
+import type {Clock} from './Clock';
+
+export const nativeClock: Clock = {
+  getNow: () => new Date(),
+  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+};
