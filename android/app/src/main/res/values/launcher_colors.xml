@@ -1,0 +1,3 @@
+<resources>
+  <color name="launcher_background">#1976d2</color>
+</resources>
