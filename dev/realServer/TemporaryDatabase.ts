@@ -9,19 +9,18 @@ const SOCKET_DIRECTORIES = ['/run/postgresql', '/tmp'];
 /** Gives a URL without host or user the defaults of libpq and asyncpg, which node-postgres does not share. */
 function toConnectionString(databaseUrl: URL): string {
   const url = new URL(databaseUrl);
-  const {PGHOST, PGPORT = '5432', PGUSER} = process.env;
   const socketDirectory = SOCKET_DIRECTORIES.find(directory =>
-    existsSync(`${directory}/.s.PGSQL.${PGPORT}`),
+    existsSync(`${directory}/.s.PGSQL.${process.env.PGPORT ?? 5432}`),
   );
   if (
     !url.host &&
     !url.searchParams.has('host') &&
-    !PGHOST &&
+    !process.env.PGHOST &&
     socketDirectory
   ) {
     url.searchParams.set('host', socketDirectory);
   }
-  if (!url.username && !url.searchParams.has('user') && !PGUSER) {
+  if (!url.username && !url.searchParams.has('user') && !process.env.PGUSER) {
     url.searchParams.set('user', userInfo().username);
   }
   return url.href;

@@ -1,0 +1,3 @@
+import type {components} from '../../src/types/api';
+
+export type Schemas = components['schemas'];
