@@ -5,6 +5,7 @@ import {
   getChoseong,
 } from 'es-hangul';
 import escapeRegExp from 'lodash-es/escapeRegExp';
+import memoize from 'lodash-es/memoize';
 
 /** Bounds the size of the regular expressions compiled from pasted text. */
 const MAX_QUERY_LENGTH = 200;
@@ -53,14 +54,14 @@ function buildInitialPatterns(consonants: string): string[] {
 }
 
 /** Matches `syllable` and whatever more keystrokes turn it into: 호 → 홍, 화, 회. */
-function buildExtensionPattern(syllable: string): string {
+const buildExtensionPattern = memoize((syllable: string): string => {
   const typedJamo = disassemble(syllable);
   const extensions = Array.from(
     {length: EXTENSION_CODE_POINT_COUNT},
     (_, offset) => String.fromCharCode(syllable.charCodeAt(0) + offset),
   ).filter(candidate => disassemble(candidate).startsWith(typedJamo));
   return `[${extensions.join('')}]`;
-}
+});
 
 /** Reads the final consonants of `syllable` as initials of later syllables: 철 → 처 + ㄹ. */
 function buildSplitPatterns(syllable: string, gap: string): string[] {

@@ -112,35 +112,34 @@ function buildRankedRules(query: string): MatchRule[] {
   ];
 }
 
-function findMatches(rules: MatchRule[]): Qualification[] {
-  const matches = new Set<Qualification>();
-  for (const patterns of rules) {
-    for (const {text, qualification} of getSearchKeys()) {
-      if (patterns.every(pattern => pattern.test(text))) {
-        matches.add(qualification);
-      }
-    }
-  }
-  return [...matches];
+/** An abbreviation may start at a later word: 냉동기사 is 공조냉동기계기사. */
+function buildInnerAbbreviationRules(query: string): MatchRule[] {
+  return HANGUL.test(query)
+    ? [[new RegExp(buildAbbreviationPattern(query, ''))]]
+    : [];
 }
 
-function findRankedMatches(query: string): readonly Qualification[] {
-  if (query.trim() === '') {
+function findMatches(
+  query: string,
+  buildRules: (query: string) => MatchRule[],
+): readonly Qualification[] {
+  const [firstCharacter] = query.trim();
+  if (firstCharacter === undefined) {
     return qualifications;
   }
-  const matches = findMatches(buildRankedRules(query));
-  if (matches.length > 0 || !HANGUL.test(query)) {
-    return matches;
-  }
-
-  // The remaining readings are too loose to try while another rule matches.
-  return findMatches([
-    // An abbreviation may start at a later word: 냉동기사 is 공조냉동기계기사.
-    [new RegExp(buildAbbreviationPattern(query, ''))],
-    ...(CERTIFICATE_SUFFIX.test(query)
-      ? buildRankedRules(query.replace(CERTIFICATE_SUFFIX, ''))
-      : []),
-  ]);
+  // Every rule needs the first character, and most keys do not contain it.
+  const firstCharacterPattern = new RegExp(
+    buildHangulPattern(firstCharacter, {isComposing: true}),
+  );
+  const candidateKeys = getSearchKeys().filter(({text}) =>
+    firstCharacterPattern.test(text),
+  );
+  const rankedKeys = buildRules(query).flatMap(patterns =>
+    candidateKeys.filter(({text}) =>
+      patterns.every(pattern => pattern.test(text)),
+    ),
+  );
+  return [...new Set(rankedKeys.map(({qualification}) => qualification))];
 }
 
 /**
@@ -148,5 +147,17 @@ function findRankedMatches(query: string): readonly Qualification[] {
  * catalog order when `query` is blank.
  */
 export function searchQualifications(query: string): readonly Qualification[] {
-  return findRankedMatches(removePunctuation(normalizeQuery(query)));
+  const text = removePunctuation(normalizeQuery(query));
+  let matches = findMatches(text, buildRankedRules);
+  // The other readings are too loose to try while anything matches.
+  if (matches.length === 0) {
+    matches = findMatches(text, buildInnerAbbreviationRules);
+  }
+  if (matches.length === 0 && CERTIFICATE_SUFFIX.test(text)) {
+    matches = findMatches(
+      text.replace(CERTIFICATE_SUFFIX, ''),
+      buildRankedRules,
+    );
+  }
+  return matches;
 }

@@ -6,7 +6,7 @@ import type {Arc} from 'topojson-specification';
 import type {BoundaryFile, BoundaryPolygon, BoundingBox} from './BoundaryFile';
 
 function loadBoundaryFile(): BoundaryFile {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would evaluate the file at launch.
+  // An import would evaluate the file at launch.
   return require('./boundaries.json');
 }
 
