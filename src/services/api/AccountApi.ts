@@ -1,0 +1,185 @@
+import * as z from 'zod';
+import type {LifeRecord, LocalDate, Visit} from '../../domain/types';
+import {getRecordFields} from '../records/getRecordFields';
+import {
+  type AccountSettings,
+  bookSchema,
+  recordSchema,
+  settingsSchema,
+  unlockSchema,
+  visitSchema,
+} from '../schemas';
+import {ApiError} from './ApiError';
+import type {HttpClient, HttpRequest} from './HttpClient';
+
+const RECORD_PAGE_SIZE = 1000;
+
+const recordPageSchema = z.object({
+  records: z.array(recordSchema),
+  deletedIds: z.array(z.string()),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+});
+
+const recordWriteResultSchema = z.object({
+  record: recordSchema,
+  newUnlocks: z.array(unlockSchema),
+});
+
+const regionCheckResultSchema = z.object({
+  visit: visitSchema,
+  isNew: z.boolean(),
+  newUnlocks: z.array(unlockSchema),
+});
+
+export type RecordPage = z.infer<typeof recordPageSchema>;
+export type RecordWriteResult = z.infer<typeof recordWriteResultSchema>;
+export type RegionCheckResult = z.infer<typeof regionCheckResultSchema>;
+export type SettingsChanges = Partial<
+  Omit<AccountSettings, 'lastAutoCheckDate'>
+>;
+
+export interface RegionCheck {
+  province: string;
+  district: string;
+  checkedOn: LocalDate;
+}
+
+/** The routes of one session. A 401 calls `onUnauthorized` before the request rejects. */
+export class AccountApi {
+  constructor(
+    private readonly http: HttpClient,
+    public token: string,
+    private readonly onUnauthorized?: (error: ApiError) => Promise<void>,
+  ) {}
+
+  getBook(): Promise<z.infer<typeof bookSchema>> {
+    return this.requestJson({method: 'GET', url: '/book'}, bookSchema);
+  }
+
+  getRecordPage(cursor: string | null): Promise<RecordPage> {
+    const params = {cursor: cursor ?? undefined, limit: RECORD_PAGE_SIZE};
+    return this.requestJson(
+      {method: 'GET', url: '/records', params},
+      recordPageSchema,
+    );
+  }
+
+  createRecord(
+    record: LifeRecord,
+    writtenAt: string,
+  ): Promise<RecordWriteResult> {
+    const {id, revision} = record;
+    const data = {id, revision, writtenAt, ...getRecordFields(record)};
+    return this.requestJson(
+      {method: 'POST', url: '/records', data},
+      recordWriteResultSchema,
+    );
+  }
+
+  updateRecord(
+    record: LifeRecord,
+    baseRevision: string,
+    writtenAt: string,
+  ): Promise<RecordWriteResult> {
+    const {id, revision} = record;
+    const data = {
+      revision,
+      baseRevision,
+      writtenAt,
+      ...getRecordFields(record),
+    };
+    return this.requestJson(
+      {method: 'PUT', url: `/records/${id}`, data},
+      recordWriteResultSchema,
+    );
+  }
+
+  deleteRecord(recordId: string, baseRevision: string): Promise<void> {
+    return this.requestNoContent({
+      method: 'DELETE',
+      url: `/records/${recordId}`,
+      params: {baseRevision},
+    });
+  }
+
+  markUnlocksSeen(achievementIds: string[]): Promise<void> {
+    return this.requestNoContent({
+      method: 'POST',
+      url: '/unlocks/seen',
+      data: {achievementIds},
+    });
+  }
+
+  checkRegion(
+    data: RegionCheck,
+    source: Visit['source'],
+  ): Promise<RegionCheckResult> {
+    return this.requestJson(
+      {method: 'POST', url: '/regions/check', params: {source}, data},
+      regionCheckResultSchema,
+    );
+  }
+
+  getVisits(): Promise<{visits: Visit[]}> {
+    return this.requestJson(
+      {method: 'GET', url: '/regions'},
+      z.object({visits: z.array(visitSchema)}),
+    );
+  }
+
+  getSettings(): Promise<AccountSettings> {
+    return this.requestJson({method: 'GET', url: '/settings'}, settingsSchema);
+  }
+
+  updateSettings(data: SettingsChanges): Promise<AccountSettings> {
+    return this.requestJson(
+      {method: 'PUT', url: '/settings', data},
+      settingsSchema,
+    );
+  }
+
+  changePassword(currentPassword: string, newPassword: string): Promise<void> {
+    return this.requestNoContent({
+      method: 'PUT',
+      url: '/account/password',
+      data: {currentPassword, newPassword},
+    });
+  }
+
+  async createRecoveryCode(currentPassword: string): Promise<string> {
+    const {recoveryCode} = await this.requestJson(
+      {method: 'POST', url: '/account/recovery-code', data: {currentPassword}},
+      z.object({recoveryCode: z.string()}),
+    );
+    return recoveryCode;
+  }
+
+  deleteAccount(): Promise<void> {
+    return this.requestNoContent({method: 'DELETE', url: '/account'});
+  }
+
+  private requestJson<Body>(
+    request: HttpRequest,
+    schema: z.ZodType<Body>,
+  ): Promise<Body> {
+    return this.http
+      .requestJson({...request, token: this.token}, schema)
+      .catch(this.reportUnauthorized);
+  }
+
+  private requestNoContent(request: HttpRequest): Promise<void> {
+    return this.http
+      .requestNoContent({...request, token: this.token})
+      .catch(this.reportUnauthorized);
+  }
+
+  private readonly reportUnauthorized = async (
+    error: unknown,
+  ): Promise<never> => {
+    if (error instanceof ApiError && error.status === 401) {
+      await this.onUnauthorized?.(error);
+    }
+    throw error;
+  };
+}

@@ -1,0 +1,80 @@
+import * as z from 'zod';
+import type {ProviderName} from '../../platform/identity/IdentityProvider';
+import {userSchema} from '../schemas';
+import type {HttpClient} from './HttpClient';
+
+const authSessionSchema = z.object({token: z.string(), user: userSchema});
+
+export type AuthSession = z.infer<typeof authSessionSchema>;
+
+export interface Credentials {
+  loginId: string;
+  password: string;
+}
+
+export interface Recovery {
+  loginId: string;
+  recoveryCode: string;
+  newPassword: string;
+}
+
+interface ProviderSignIn {
+  idToken: string;
+  nonce?: string;
+  authorizationCode?: string;
+  timezone: string;
+}
+
+/** The routes that start and end a session. A 401 from them does not end the current one. */
+export class AuthApi {
+  constructor(private readonly http: HttpClient) {}
+
+  signUp(data: Credentials & {timezone: string}): Promise<AuthSession> {
+    return this.requestSession('/auth/signup', data);
+  }
+
+  signIn(data: Credentials): Promise<AuthSession> {
+    return this.requestSession('/auth/password', data);
+  }
+
+  signInWithProvider(
+    provider: ProviderName,
+    data: ProviderSignIn,
+  ): Promise<AuthSession> {
+    return this.requestSession(`/auth/${provider}`, data);
+  }
+
+  recoverAccount(data: Recovery): Promise<AuthSession> {
+    return this.requestSession('/auth/recover', data);
+  }
+
+  async createNonce(): Promise<string> {
+    const {nonce} = await this.http.requestJson(
+      {method: 'POST', url: '/auth/nonce'},
+      z.object({nonce: z.string()}),
+    );
+    return nonce;
+  }
+
+  refreshSession(token: string): Promise<AuthSession> {
+    return this.http.requestJson(
+      {method: 'POST', url: '/auth/refresh', token},
+      authSessionSchema,
+    );
+  }
+
+  signOut(token: string): Promise<void> {
+    return this.http.requestNoContent({
+      method: 'POST',
+      url: '/auth/signout',
+      token,
+    });
+  }
+
+  private requestSession(url: string, data: object): Promise<AuthSession> {
+    return this.http.requestJson(
+      {method: 'POST', url, data},
+      authSessionSchema,
+    );
+  }
+}
