@@ -35,7 +35,7 @@ export function findLoginIdError(loginId: string): LoginIdError | undefined {
     return 'contains_hangul';
   }
   if (/\W/.test(loginId)) {
-    return 'invalid_characters';
+    return 'invalid_character';
   }
   if (loginId.length < MIN_LOGIN_ID_LENGTH) {
     return 'too_short';

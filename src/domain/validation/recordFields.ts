@@ -11,13 +11,13 @@ export const MAX_NOTE_LENGTH = 500;
 
 /** Holds a key for each invalid field only. */
 export type RecordErrors = {
-  categoryId?: 'required' | 'unknown_category';
+  categoryId?: 'required' | 'unknown';
   title?: 'required' | TextError;
-  date?: 'invalid_date' | 'date_too_early' | 'date_in_future';
+  date?: 'invalid' | 'too_early' | 'in_future';
   note?: TextError;
   distanceKm?: DistanceError;
-  qualificationCode?: 'required' | 'unknown_qualification' | 'not_allowed';
-  eventTypes?: 'unknown_event_type' | 'duplicate_event_type';
+  qualificationCode?: 'required' | 'unknown' | 'not_allowed';
+  eventTypes?: 'unknown';
 };
 
 export interface RecordValidationContext {
@@ -30,7 +30,7 @@ export type UncheckedRecordFields = Omit<RecordFields, 'categoryId'> & {
   categoryId: string | null;
 };
 
-/** Applies the server's rules to `fields` as given, with no trimming or normalization. */
+/** Applies the server's rules to `fields` as given, without normalizing them. */
 export function findRecordErrors(
   fields: UncheckedRecordFields,
   context: RecordValidationContext,
@@ -38,7 +38,8 @@ export function findRecordErrors(
   const {title, note, distanceKm} = fields;
   const errors: RecordErrors = {
     categoryId: findCategoryError(fields.categoryId),
-    title: title === '' ? 'required' : findTextError(title, MAX_TITLE_LENGTH),
+    title:
+      title.trim() === '' ? 'required' : findTextError(title, MAX_TITLE_LENGTH),
     date: findDateError(fields.date, context),
     note: findTextError(note ?? '', MAX_NOTE_LENGTH),
     distanceKm:
@@ -57,7 +58,7 @@ function findCategoryError(
   }
   return recordCategories.some(({id}) => id === categoryId)
     ? undefined
-    : 'unknown_category';
+    : 'unknown';
 }
 
 function findDateError(
@@ -68,12 +69,12 @@ function findDateError(
     return undefined;
   }
   if (!isLocalDate(date)) {
-    return 'invalid_date';
+    return 'invalid';
   }
   if (date < MIN_RECORD_DATE) {
-    return 'date_too_early';
+    return 'too_early';
   }
-  return date > today ? 'date_in_future' : undefined;
+  return date > today ? 'in_future' : undefined;
 }
 
 function findQualificationError({
@@ -86,19 +87,14 @@ function findQualificationError({
   if (qualificationCode === null) {
     return 'required';
   }
-  return findQualification(qualificationCode)
-    ? undefined
-    : 'unknown_qualification';
+  return findQualification(qualificationCode) ? undefined : 'unknown';
 }
 
 function findEventTypesError({
   categoryId,
   eventTypes,
 }: UncheckedRecordFields): RecordErrors['eventTypes'] {
-  if (eventTypes.some(id => findEventType(id)?.categoryId !== categoryId)) {
-    return 'unknown_event_type';
-  }
-  return new Set(eventTypes).size < eventTypes.length
-    ? 'duplicate_event_type'
+  return eventTypes.some(id => findEventType(id)?.categoryId !== categoryId)
+    ? 'unknown'
     : undefined;
 }

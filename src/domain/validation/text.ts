@@ -1,4 +1,4 @@
-export type TextError = 'too_long' | 'invalid_characters';
+export type TextError = 'too_long' | 'invalid_character';
 
 // PostgreSQL rejects NUL, and a lone surrogate has no UTF-8 encoding.
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
@@ -34,5 +34,5 @@ export function findTextError(
   if (countCodePoints(text) > maxLength) {
     return 'too_long';
   }
-  return UNSTORABLE_CHARACTER.test(text) ? 'invalid_characters' : undefined;
+  return UNSTORABLE_CHARACTER.test(text) ? 'invalid_character' : undefined;
 }
