@@ -59,12 +59,29 @@ export function countDaysBetween(
   return toDayNumber(laterDate) - toDayNumber(earlierDate);
 }
 
+/** Returns every date from `firstDate` through `lastDate`. */
+export function listDates(
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+): LocalDate[] {
+  const firstDay = toDayNumber(firstDate);
+  return Array.from(
+    {length: countDaysBetween(firstDate, lastDate) + 1},
+    (_, index) => fromDayNumber(firstDay + index),
+  );
+}
+
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }
 
 export function getMonth(date: LocalDate): LocalMonth {
   return date.slice(0, 7);
+}
+
+/** Returns 0 for January through 11 for December. */
+export function getMonthIndex(date: LocalDate): number {
+  return Number(date.slice(5, 7)) - 1;
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */

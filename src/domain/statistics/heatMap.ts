@@ -1,6 +1,6 @@
+import {daysInWeek} from 'date-fns/constants';
 import chunk from 'lodash-es/chunk';
 import countBy from 'lodash-es/countBy';
-import {daysInWeek} from 'date-fns/constants';
 import {countDaysBetween, getWeekday, getYear, listDates} from '../dates';
 import type {LocalDate, RecordFields} from '../types';
 
