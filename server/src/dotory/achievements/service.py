@@ -1,0 +1,82 @@
+from collections.abc import Iterable
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import update
+
+from dotory.achievements import queries
+from dotory.achievements.models import UnlockRow
+from dotory.achievements.rules import find_new_unlocks
+from dotory.achievements.schemas import Book, Unlock
+from dotory.achievements.streak import count_current_streak
+from dotory.achievements.summary import RecordGroup, summarize_activity
+from dotory.auth.context import UserContext, lock_user
+from dotory.catalog.service import ACHIEVEMENTS
+from dotory.clock import get_local_date
+
+CATALOG_INDEX_BY_ID = {achievement.id: index for index, achievement in enumerate(ACHIEVEMENTS)}
+RECORD_RULE_IDS = {
+    entry.id for entry in ACHIEVEMENTS if entry.rule.kind in ("recordCount", "recordDistance")
+}
+# Record dates older than the longest streak rule cannot affect an evaluation.
+STREAK_WINDOW = timedelta(
+    days=max(entry.rule.min_day_count for entry in ACHIEVEMENTS if entry.rule.kind == "streak")
+)
+
+
+async def evaluate_rules(
+    context: UserContext, trigger_id: UUID, written_at: datetime, today: date
+) -> list[Unlock]:
+    """Store and return the unlocks that are now due. The caller must hold the user's lock."""
+    connection, owner = context.connection, {"owner_id": context.user_id}
+    result = await connection.execute(
+        queries.SELECT_UNLOCKED_IDS_PROVINCES_AND_DATES,
+        {**owner, "earliest_date": today - STREAK_WINDOW},
+    )
+    unlocked_ids, visit_provinces, record_dates = result.one()
+    record_groups: Iterable[RecordGroup] = ()
+    if not RECORD_RULE_IDS.issubset(unlocked_ids):
+        record_groups = (await connection.execute(queries.SELECT_RECORD_GROUPS, owner)).all()
+
+    summary = summarize_activity(record_groups, record_dates, visit_provinces, today)
+    unlocks = [
+        Unlock(
+            achievement_id=achievement.id,
+            unlocked_at=written_at,
+            trigger_type=achievement.type,
+            trigger_id=trigger_id,
+            seen=False,
+        )
+        for achievement in find_new_unlocks(summary, set(unlocked_ids))
+    ]
+    if unlocks:
+        rows = [{"user_id": context.user_id, **unlock.model_dump()} for unlock in unlocks]
+        await connection.execute(queries.INSERT_UNLOCK, rows)
+    return unlocks
+
+
+def get_unlock_sort_key(unlock: Unlock) -> tuple[datetime, int]:
+    # During a deployment, a newer process can store an ID that this catalog lacks.
+    return unlock.unlocked_at, CATALOG_INDEX_BY_ID.get(unlock.achievement_id, len(ACHIEVEMENTS))
+
+
+async def get_book(context: UserContext) -> Book:
+    connection, owner = context.connection, {"owner_id": context.user_id}
+    unlock_rows = (await connection.execute(queries.SELECT_UNLOCKS, owner)).mappings()
+    result = await connection.execute(queries.SELECT_RECORD_COUNT_AND_DATES, owner)
+    record_count, record_dates = result.one()
+    today = get_local_date(context.now, context.timezone)
+    return Book(
+        unlocks=sorted(map(Unlock.model_validate, unlock_rows), key=get_unlock_sort_key),
+        streak_day_count=count_current_streak(set(record_dates), today),
+        record_count=record_count,
+    )
+
+
+async def mark_unlocks_seen(context: UserContext, achievement_ids: list[str]) -> None:
+    await lock_user(context)
+    await context.connection.execute(
+        update(UnlockRow)
+        .where(UnlockRow.user_id == context.user_id, UnlockRow.achievement_id.in_(achievement_ids))
+        .values(seen=True)
+    )

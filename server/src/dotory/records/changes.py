@@ -1,0 +1,61 @@
+"""The pull side of sync: pages of changes and their cursors."""
+
+import re
+
+from sqlalchemy import func, update
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from dotory.account.models import UserRow
+from dotory.auth.context import UserContext
+from dotory.errors import ApiError, ErrorCode
+from dotory.records.queries import SELECT_CHANGES
+from dotory.records.schemas import Record, RecordPage
+
+CURSOR_PATTERN = re.compile(r"(?P<epoch>[0-9a-f]{32})\.(?P<change_number>[0-9]{1,18})")
+
+
+def format_cursor(context: UserContext, change_number: int) -> str:
+    return f"{context.sync_epoch.hex}.{change_number}"
+
+
+def parse_cursor(context: UserContext, cursor: str) -> int:
+    match = CURSOR_PATTERN.fullmatch(cursor)
+    if (
+        match is None
+        or match["epoch"] != context.sync_epoch.hex
+        or int(match["change_number"]) > context.last_change_number
+    ):
+        raise ApiError(ErrorCode.CURSOR_INVALID)
+    return int(match["change_number"])
+
+
+async def list_changes(context: UserContext, cursor: str | None, limit: int) -> RecordPage:
+    after_change_number = parse_cursor(context, cursor) if cursor else 0
+    result = await context.connection.execute(
+        SELECT_CHANGES,
+        {
+            "owner_id": context.user_id,
+            "after_change_number": after_change_number,
+            "row_count": limit + 1,
+        },
+    )
+    # Pydantic validates a dict several times faster than a RowMapping.
+    column_names = tuple(result.keys())
+    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+    page = rows[:limit]
+    return RecordPage(
+        records=[Record.model_validate(row) for row in page if not row["is_deleted"]],
+        deleted_ids=[row["id"] for row in page if row["is_deleted"]],
+        cursor=format_cursor(context, page[-1]["change_number"] if page else after_change_number),
+        has_more=len(rows) > limit,
+    )
+
+
+async def invalidate_all_cursors(connection: AsyncConnection) -> int:
+    """Force a full pull on every device, and return the number of accounts.
+
+    A restore rewinds change numbers, and later writes reuse them, so an old cursor would
+    look valid and skip those writes.
+    """
+    result = await connection.execute(update(UserRow).values(sync_epoch=func.gen_random_uuid()))
+    return result.rowcount
