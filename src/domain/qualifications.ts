@@ -8,7 +8,7 @@ export interface Qualification {
   grade: string;
   nameEn: string;
   nameEnSource: string;
-  /** Other names under which people hold the same certificate. */
+  /** Former and everyday names, for search only; never displayed. */
   aliases: string[];
 }
 
