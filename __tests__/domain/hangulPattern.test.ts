@@ -3,12 +3,11 @@ import {listKeystrokes} from '../../dev/listKeystrokes';
 import {
   compileTermPatterns,
   normalizeQuery,
-  normalizeText,
 } from '../../src/domain/hangulPattern';
 
 const matchesText = (query, text) =>
   compileTermPatterns(normalizeQuery(query)).every(pattern =>
-    pattern.test(normalizeText(text)),
+    pattern.test(text),
   );
 
 it.each([

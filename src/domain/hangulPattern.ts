@@ -31,14 +31,12 @@ export interface PatternOptions {
   gap?: string;
 }
 
-/** Composes Hangul and removes case, so that equal-looking text compares equal. */
-export function normalizeText(text: string): string {
-  return text.normalize('NFC').toLowerCase();
-}
-
-/** Applies `normalizeText`, removes input method artifacts and truncates to MAX_QUERY_LENGTH. */
+/** Converts `query` to lowercase NFC, truncates it and removes input method artifacts. */
 export function normalizeQuery(query: string): string {
-  return normalizeText(query.trimStart())
+  return query
+    .trimStart()
+    .normalize('NFC')
+    .toLowerCase()
     .slice(0, MAX_QUERY_LENGTH)
     .replace(CHEONJIIN_DOTS, '')
     .replace(CONJOINING_INITIALS, initial => getChoseong(initial));
@@ -102,8 +100,8 @@ function buildCharacterPattern(
 
 /**
  * Converts the output of `normalizeQuery` to regular expression source that
- * matches the output of `normalizeText`. All Hangul logic is in the pattern,
- * so the searched text never has to be disassembled.
+ * matches text in NFC. All Hangul logic is in the pattern, so the searched text
+ * never has to be disassembled.
  */
 export function buildHangulPattern(
   query: string,
@@ -118,13 +116,14 @@ export function buildHangulPattern(
 }
 
 /**
- * Compiles one pattern for each whitespace-separated term of `query`. Only the
- * last term is still being composed, and not even that one after a space.
+ * Compiles one pattern for each whitespace-separated term of `query`. A pattern
+ * ignores the case and the spacing of the searched text. Only the last term is
+ * still being composed, and not even that one after a space.
  */
 export function compileTermPatterns(query: string): RegExp[] {
   const terms = query.split(/\s+/);
   return terms.flatMap((term, index) => {
-    const isComposing = index === terms.length - 1;
-    return term ? [new RegExp(buildHangulPattern(term, {isComposing}))] : [];
+    const options = {isComposing: index === terms.length - 1, gap: '\\s*'};
+    return term ? [new RegExp(buildHangulPattern(term, options), 'i')] : [];
   });
 }

@@ -3,7 +3,6 @@ import {
   buildHangulPattern,
   compileTermPatterns,
   normalizeQuery,
-  normalizeText,
 } from './hangulPattern';
 import {qualifications, type Qualification} from './qualifications';
 
@@ -52,7 +51,7 @@ function listKeyTexts({name, nameEn, aliases}: Qualification): string[] {
     ),
   ]);
   return [...new Set([...koreanNames, nameEn])].map(text =>
-    removeWhitespace(removePunctuation(normalizeText(text))),
+    removeWhitespace(removePunctuation(text.toLowerCase())),
   );
 }
 

@@ -1,8 +1,4 @@
-import {
-  compileTermPatterns,
-  normalizeQuery,
-  normalizeText,
-} from './hangulPattern';
+import {compileTermPatterns, normalizeQuery} from './hangulPattern';
 import {findQualification} from './qualifications';
 import type {RecordCategoryId, RecordFields} from './types';
 
@@ -11,32 +7,20 @@ export type SearchableRecord = Pick<
   'categoryId' | 'title' | 'note' | 'qualificationCode'
 >;
 
-/** Not whitespace and not typeable, so that no term matches across two fields. */
-const FIELD_SEPARATOR = '\0';
-
-/** An edit replaces the record object, so an entry never becomes stale. */
-const searchTextCache = new WeakMap<SearchableRecord, string>();
-
-function buildSearchText(record: SearchableRecord): string {
-  const qualification = record.qualificationCode
-    ? findQualification(record.qualificationCode)
-    : undefined;
-  const fields = [
-    record.title,
-    record.note,
-    qualification?.name,
-    qualification?.nameEn,
-  ];
-  return normalizeText(fields.join(FIELD_SEPARATOR)).replace(/\s+/g, '');
-}
-
-function getSearchText(record: SearchableRecord): string {
-  let searchText = searchTextCache.get(record);
-  if (searchText === undefined) {
-    searchText = buildSearchText(record);
-    searchTextCache.set(record, searchText);
+// Titles and notes are saved in NFC, so they are searched as they are. An index
+// would cost more on the first keystroke than it saves on all the others.
+function containsTerm(record: SearchableRecord, pattern: RegExp): boolean {
+  if (
+    pattern.test(record.title) ||
+    (record.note && pattern.test(record.note))
+  ) {
+    return true;
   }
-  return searchText;
+  const qualification =
+    record.qualificationCode && findQualification(record.qualificationCode);
+  return qualification
+    ? pattern.test(qualification.name) || pattern.test(qualification.nameEn)
+    : false;
 }
 
 /**
@@ -53,6 +37,6 @@ export function searchRecords<Item extends SearchableRecord>(
   return records.filter(
     record =>
       (categoryId === null || record.categoryId === categoryId) &&
-      termPatterns.every(pattern => pattern.test(getSearchText(record))),
+      termPatterns.every(pattern => containsTerm(record, pattern)),
   );
 }
