@@ -12,7 +12,7 @@ export type LockedPackages = Record<string, LockedPackage>;
 // `npm run check:phone` fails if a package excluded here appears in a bundle.
 const UNSHIPPED_NAME_PATTERNS = [
   /^@types\//,
-  /^@expo\/(cli|config|devtools|fingerprint|local-build|metro|plist|env|image-utils)/,
+  /^@expo\/(config|devtools|fingerprint|local-build|metro|plist|env|image-utils)/,
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
   /^(babel-|hermes-compiler$|metro-source-map$|expo-modules-autolinking$)/,
   /^(commander|loose-envify|semver|tinyglobby|ws|yargs)$/,
@@ -20,6 +20,9 @@ const UNSHIPPED_NAME_PATTERNS = [
   /^(follow-redirects|form-data|https-proxy-agent|proxy-from-env)$/,
   /^(canvaskit-wasm|idb|react-native-skia-apple-(macos|tvos))$/,
 ];
+
+// The bundler puts this package's module loader in the app, but none of its dependencies.
+const BUNDLER_NAME = '@expo/cli';
 
 /** Finds the install path that Node's resolution reaches from `parentPath`. */
 function resolveInstallPath(
@@ -47,6 +50,9 @@ export function findShippedPackagePaths(packages: LockedPackages): string[] {
   // Iterating a Set also visits the entries added meanwhile.
   const installPaths = new Set(['']);
   for (const parentPath of installPaths) {
+    if (getPackageName(parentPath) === BUNDLER_NAME) {
+      continue;
+    }
     const names = Object.keys({
       ...packages[parentPath]?.dependencies,
       ...packages[parentPath]?.optionalDependencies,
