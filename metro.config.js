@@ -9,7 +9,7 @@ if (process.env.NODE_ENV === 'production') {
 
 const config = getDefaultConfig(__dirname);
 
-// A module is evaluated at its first use instead of at launch.
+// A module that is imported by name is evaluated at its first use instead of at launch.
 config.transformer.getTransformOptions = async () => ({
   transform: {experimentalImportSupport: false, inlineRequires: true},
 });
