@@ -9,8 +9,8 @@ describe('findRecordErrors', () => {
   it.each([
     [{categoryId: 'region'}, {categoryId: 'unknown'}],
     [{title: '  '}, {title: 'required'}],
-    [{distanceKm: 0}, {distanceKm: 'not_positive'}],
-    [{distanceKm: NaN}, {distanceKm: 'not_positive'}],
+    [{distanceKm: 0}, {distanceKm: 'too_small'}],
+    [{distanceKm: NaN}, {distanceKm: 'too_small'}],
     [{distanceKm: 40_000.5}, {distanceKm: 'too_large'}],
     [{qualificationCode: '1320'}, {qualificationCode: 'not_allowed'}],
     [

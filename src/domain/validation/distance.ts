@@ -11,7 +11,7 @@ export type DistanceError =
   | 'ambiguous_comma'
   | 'unsupported_unit'
   | 'too_many_decimals'
-  | 'not_positive'
+  | 'too_small'
   | 'too_large';
 
 const QUANTITY = /^([+\-−]?)([\d.,]+)([^\d.,]*)$/;
@@ -53,7 +53,7 @@ export function findDistanceRangeError(
   if (distanceKm > MAX_DISTANCE_KM) {
     return 'too_large';
   }
-  return distanceKm > 0 ? undefined : 'not_positive';
+  return distanceKm > 0 ? undefined : 'too_small';
 }
 
 function findNotationError(

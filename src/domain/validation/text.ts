@@ -1,7 +1,7 @@
 export type TextError = 'too_long' | 'invalid_character';
 
 // PostgreSQL rejects NUL, and a lone surrogate has no UTF-8 encoding.
-const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+const UNSTORABLE_CHARACTER = /^[\0\uD800-\uDFFF]$/;
 const FULL_WIDTH_ASCII = /[\uFF01-\uFF5E]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 
@@ -34,5 +34,9 @@ export function findTextError(
   if (countCodePoints(text) > maxLength) {
     return 'too_long';
   }
-  return UNSTORABLE_CHARACTER.test(text) ? 'invalid_character' : undefined;
+  return Array.from(text).some(character =>
+    UNSTORABLE_CHARACTER.test(character),
+  )
+    ? 'invalid_character'
+    : undefined;
 }
