@@ -9,7 +9,9 @@ export interface DayRun {
 
 /** Returns the maximal runs of `dates`, oldest first. Duplicates are allowed. */
 export function findDayRuns(dates: Iterable<LocalDate>): DayRun[] {
-  return addDatesToRuns([], dates);
+  // A typed array sorts numerically without calling a comparator.
+  const days = new Int32Array([...new Set(dates)].map(toDayNumber)).sort();
+  return mergeSortedRuns([...days].map(day => ({firstDay: day, lastDay: day})));
 }
 
 /** Returns the maximal runs of `runs` and `dates` together, oldest first. */
@@ -17,23 +19,11 @@ export function addDatesToRuns(
   runs: readonly DayRun[],
   dates: Iterable<LocalDate>,
 ): DayRun[] {
-  const sortedRuns = [...runs];
-  for (const date of new Set(dates)) {
-    const day = toDayNumber(date);
-    sortedRuns.push({firstDay: day, lastDay: day});
-  }
-  sortedRuns.sort((left, right) => left.firstDay - right.firstDay);
-
-  const mergedRuns: DayRun[] = [];
-  for (const {firstDay, lastDay} of sortedRuns) {
-    const previousRun = mergedRuns[mergedRuns.length - 1];
-    if (previousRun && firstDay <= previousRun.lastDay + 1) {
-      previousRun.lastDay = Math.max(previousRun.lastDay, lastDay);
-    } else {
-      mergedRuns.push({firstDay, lastDay});
-    }
-  }
-  return mergedRuns;
+  return mergeSortedRuns(
+    [...runs, ...findDayRuns(dates)].sort(
+      (left, right) => left.firstDay - right.firstDay,
+    ),
+  );
 }
 
 /**
@@ -81,4 +71,17 @@ function findRunContaining(
   day: DayNumber,
 ): DayRun | undefined {
   return runs.find(run => run.firstDay <= day && day <= run.lastDay);
+}
+
+function mergeSortedRuns(sortedRuns: readonly DayRun[]): DayRun[] {
+  const mergedRuns: DayRun[] = [];
+  for (const {firstDay, lastDay} of sortedRuns) {
+    const previousRun = mergedRuns[mergedRuns.length - 1];
+    if (previousRun && firstDay <= previousRun.lastDay + 1) {
+      previousRun.lastDay = Math.max(previousRun.lastDay, lastDay);
+    } else {
+      mergedRuns.push({firstDay, lastDay});
+    }
+  }
+  return mergedRuns;
 }

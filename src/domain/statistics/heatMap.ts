@@ -1,8 +1,9 @@
 import {daysInWeek} from 'date-fns/constants';
 import chunk from 'lodash-es/chunk';
 import countBy from 'lodash-es/countBy';
-import {countDaysBetween, getWeekday, getYear, listDates} from '../dates';
+import {countDaysBetween, getWeekday, listDates} from '../dates';
 import type {LocalDate, RecordFields} from '../types';
+import {filterByPeriod} from './history';
 
 export const MAX_HEAT_LEVEL = 4;
 
@@ -27,7 +28,7 @@ export function buildHeatMap(
   const firstDate = `${year}-01-01`;
   const lastDate = `${year}-12-31`;
   const countsByDate = countBy(
-    records.filter(({date}) => getYear(date) === year),
+    filterByPeriod(records, year, ({date}) => date),
     'date',
   );
   const dates = listDates(firstDate, lastDate);

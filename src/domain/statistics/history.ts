@@ -1,4 +1,3 @@
-import {getYear} from '../dates';
 import type {LifeRecord, LocalDate, Unlock, Visit} from '../types';
 
 export interface History {
@@ -10,6 +9,11 @@ export interface History {
 /** A calendar year, or all time. */
 export type Period = number | 'all';
 
-export function isInPeriod(date: LocalDate, period: Period): boolean {
-  return period === 'all' || getYear(date) === period;
+export function filterByPeriod<Item>(
+  items: readonly Item[],
+  period: Period,
+  getDate: (item: Item) => LocalDate,
+): Item[] {
+  const prefix = period === 'all' ? '' : String(period);
+  return items.filter(item => getDate(item).startsWith(prefix));
 }

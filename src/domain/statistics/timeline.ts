@@ -2,7 +2,7 @@ import orderBy from 'lodash-es/orderBy';
 import {type Achievement, achievements} from '../catalog';
 import {getYear, toLocalDate} from '../dates';
 import type {LifeRecord, LocalDate, Unlock, Visit} from '../types';
-import {type History, isInPeriod, type Period} from './history';
+import {filterByPeriod, type History, type Period} from './history';
 
 export interface TimelineEntry {
   achievement: Achievement;
@@ -48,7 +48,7 @@ export function buildTimeline(
   });
 
   return orderBy(
-    entries.filter(({date}) => isInPeriod(date, period)),
+    filterByPeriod(entries, period, ({date}) => date),
     [({date}) => date, ({unlock}) => Date.parse(unlock.unlockedAt)],
     ['desc', 'desc'],
   );
@@ -56,10 +56,11 @@ export function buildTimeline(
 
 /** Returns the years that have a record, a first visit or a timeline entry, newest first. */
 export function listYearsWithData(history: History): number[] {
-  const years = new Set([
-    ...history.records.map(({date}) => getYear(date)),
-    ...history.visits.map(({firstVisitedOn}) => getYear(firstVisitedOn)),
-    ...buildTimeline(history, 'all').map(({date}) => getYear(date)),
+  const dates = new Set([
+    ...history.records.map(({date}) => date),
+    ...history.visits.map(({firstVisitedOn}) => firstVisitedOn),
+    ...buildTimeline(history, 'all').map(({date}) => date),
   ]);
+  const years = new Set([...dates].map(getYear));
   return [...years].sort((left, right) => right - left);
 }

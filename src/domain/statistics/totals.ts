@@ -5,7 +5,7 @@ import {getMonthIndex, getYear} from '../dates';
 import {findDayRuns, getBestStreak, getCurrentStreak} from '../streak';
 import type {LifeRecord, LocalDate, RecordCategoryId} from '../types';
 import {MAX_DISTANCE_DECIMAL_COUNT} from '../validation/distance';
-import {type History, isInPeriod, type Period} from './history';
+import {filterByPeriod, type History, type Period} from './history';
 
 export type CategoryCounts = Record<RecordCategoryId, number>;
 
@@ -36,7 +36,7 @@ export function computeStatistics(
   period: Period,
   today: LocalDate,
 ): Statistics {
-  const periodRecords = records.filter(({date}) => isInPeriod(date, period));
+  const periodRecords = filterByPeriod(records, period, ({date}) => date);
   const activeDates = new Set(periodRecords.map(({date}) => date));
   const allRuns = findDayRuns(records.map(({date}) => date));
   const exerciseDistanceKm = sumBy(periodRecords, ({categoryId, distanceKm}) =>
@@ -51,9 +51,8 @@ export function computeStatistics(
     ),
     // Rounding to the input precision removes only floating-point error.
     exerciseDistanceKm: round(exerciseDistanceKm, MAX_DISTANCE_DECIMAL_COUNT),
-    districtCount: visits.filter(({firstVisitedOn}) =>
-      isInPeriod(firstVisitedOn, period),
-    ).length,
+    districtCount: filterByPeriod(visits, period, visit => visit.firstVisitedOn)
+      .length,
     ...countByCategory(periodRecords),
   };
 }
