@@ -20,8 +20,7 @@ export class FakeClock implements Clock {
   }
 
   getNow(): Date {
-    const epochMs = (this.fixedEpochMs ?? Date.now()) + this.offsetMs;
-    return new ZonedDate(epochMs, this.timeZone);
+    return new ZonedDate(this.getBaseEpochMs() + this.offsetMs, this.timeZone);
   }
 
   getTimeZone(): string {
@@ -36,5 +35,9 @@ export class FakeClock implements Clock {
 
   advanceTime(durationMs: number): void {
     this.offsetMs += durationMs;
+  }
+
+  protected getBaseEpochMs(): number {
+    return this.fixedEpochMs ?? Date.now();
   }
 }

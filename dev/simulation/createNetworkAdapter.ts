@@ -1,0 +1,127 @@
+import {
+  type AxiosAdapter,
+  AxiosError,
+  type AxiosResponse,
+  CanceledError,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+import {REQUEST_TIMEOUT_MS} from '../../src/services/api/HttpClient';
+import type {Scheduler} from '../../src/services/Scheduler';
+import {
+  type HttpResponse,
+  toAxiosResponse,
+  toHttpRequest,
+} from '../memoryServer/httpMessages';
+import type {FaultName, World} from './World';
+
+const requestFaults = [
+  'lostRequest',
+  'lostResponse',
+  'lateRequest',
+  'errorStatus',
+  'errorAfterCommit',
+] satisfies FaultName[];
+
+/** Answers from a proxy, a captive portal or an overloaded API, which store nothing. */
+const errorResponses: [number, HttpResponse][] = [
+  [4, {status: 503, body: {code: 'service_unavailable'}}],
+  [2, {status: 500, body: 'Internal Server Error'}],
+  [1, {status: 408}],
+  [
+    1,
+    {status: 429, body: {code: 'rate_limited'}, headers: {'retry-after': '20'}},
+  ],
+  [1, {status: 200, body: '<html>Accept the terms to use this network</html>'}],
+  [1, {status: 401, body: {code: 'session_expired'}}],
+];
+
+export interface Connection extends Scheduler {
+  deviceName: string;
+  isOnline(): boolean;
+}
+
+function describeRequest(config: InternalAxiosRequestConfig): string {
+  const {method, path, body} = toHttpRequest(config);
+  const {title = ''} = (body ?? {}) as {title?: string};
+  return `${method} ${path} ${title}`.trimEnd();
+}
+
+/** Returns an adapter whose requests and responses travel as events, with latency and faults. */
+export function createNetworkAdapter(
+  world: World,
+  connection: Connection,
+): AxiosAdapter {
+  const {queue, random, server} = world;
+  const getLatencyMs = (): number =>
+    random.getInteger(10, random.getBoolean(0.9) ? 150 : 3000);
+
+  async function deliverRequest(
+    config: InternalAxiosRequestConfig,
+  ): Promise<AxiosResponse> {
+    await server.setTime(world.getEpochMs());
+    // A request that has left the device is handled even if the device has aborted it.
+    const response = await server.adapter({...config, signal: undefined});
+    const description = `${describeRequest(config)} -> ${response.status}`;
+    world.logEvent(connection.deviceName, 'request', description);
+    world.checkInvariant(
+      'noServerError',
+      response.status < 500,
+      () => description,
+    );
+    return response;
+  }
+
+  return config =>
+    new Promise((resolve, reject) => {
+      config.signal?.addEventListener?.('abort', () =>
+        reject(new CanceledError()),
+      );
+      const fail = (): void =>
+        reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
+      const respond = (response: AxiosResponse): void => {
+        connection.schedule(
+          () => (connection.isOnline() ? resolve(response) : fail()),
+          getLatencyMs(),
+        );
+      };
+      // A lost packet shows as a reset, or as silence until the app's timeout.
+      const dropConnection = (): void => {
+        if (random.getBoolean(0.7)) {
+          connection.schedule(fail, getLatencyMs());
+        }
+      };
+
+      if (!connection.isOnline()) {
+        return fail();
+      }
+      const fault = requestFaults.find(name => world.drawFault(name));
+      if (fault) {
+        world.logEvent(connection.deviceName, fault, describeRequest(config));
+      }
+      if (fault === 'lostRequest') {
+        return dropConnection();
+      }
+      if (fault === 'errorStatus') {
+        return respond(
+          toAxiosResponse(config, random.pickWeighted(errorResponses)),
+        );
+      }
+      const delayMs =
+        fault === 'lateRequest'
+          ? REQUEST_TIMEOUT_MS + random.getInteger(0, 60_000)
+          : getLatencyMs();
+      // Scheduled on the world's queue, so that it arrives even if the app is killed meanwhile.
+      queue.schedule(async () => {
+        const response = await deliverRequest(config);
+        if (fault === 'lostResponse') {
+          dropConnection();
+        } else {
+          respond(
+            fault === 'errorAfterCommit'
+              ? toAxiosResponse(config, {status: 502})
+              : response,
+          );
+        }
+      }, delayMs);
+    });
+}
