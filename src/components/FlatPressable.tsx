@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {minTouchSize} from '../theme/metrics';
+
+interface FlatPressableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A thumb-sized touch target that dims while pressed. */
+export function FlatPressable({
+  style,
+  ...pressableProps
+}: FlatPressableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({pressed}) => [styles.target, style, pressed && styles.dimmed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {minHeight: minTouchSize, minWidth: minTouchSize},
+  dimmed: {opacity: 0.55},
+});

@@ -1,0 +1,52 @@
+export const common = {
+  appName: 'Dotory',
+  ok: 'OK',
+  cancel: 'Cancel',
+  close: 'Close',
+  back: 'Back',
+  retry: 'Try again',
+  delete: 'Delete',
+  edit: 'Edit',
+  all: 'All',
+  loading: 'Loading',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  openSettings: 'Open Settings',
+  offline: 'Offline. Records are kept on this phone and sync later.',
+  distance: '{{distance}} km',
+  recordCount_one: '{{count, number}} record',
+  recordCount_other: '{{count, number}} records',
+  dayCount_one: '{{count, number}} day',
+  dayCount_other: '{{count, number}} days',
+  tabs: {
+    book: 'Book',
+    regions: 'Regions',
+    records: 'Records',
+    stats: 'Stats',
+    settings: 'Settings',
+  },
+  ad: {
+    mark: 'AD',
+    label: 'Advertisement: {{text}}',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message:
+      'Your saved records are safe, including any that have not synced yet.',
+    restart: 'Restart',
+  },
+  unreadableStorage: {
+    title: "Can't open your book",
+    message: "This phone's storage could not be read. Nothing has been erased.",
+  },
+  unlockNotificationTitle: 'Unlocked: {{title}}',
+  // date-fns format patterns.
+  datePatterns: {
+    day: 'd MMM yyyy',
+    dayWithWeekday: 'EEE d MMM yyyy',
+    dayOfYear: 'd MMM',
+    month: 'MMMM yyyy',
+    monthOfYear: 'MMM',
+    time: 'HH:mm',
+  },
+};

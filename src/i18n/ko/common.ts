@@ -1,0 +1,52 @@
+import type {common as english} from '../en/common';
+
+export const common: typeof english = {
+  appName: '도토리',
+  ok: '확인',
+  cancel: '취소',
+  close: '닫기',
+  back: '뒤로',
+  retry: '다시 시도',
+  delete: '삭제',
+  edit: '수정',
+  all: '전체',
+  loading: '불러오는 중',
+  today: '오늘',
+  yesterday: '어제',
+  openSettings: '설정 열기',
+  offline: '오프라인이에요. 기록은 연결되면 동기화돼요.',
+  distance: '{{distance}}km',
+  recordCount_one: '기록 {{count, number}}개',
+  recordCount_other: '기록 {{count, number}}개',
+  dayCount_one: '{{count, number}}일',
+  dayCount_other: '{{count, number}}일',
+  tabs: {
+    book: '도감',
+    regions: '지역',
+    records: '기록',
+    stats: '통계',
+    settings: '설정',
+  },
+  ad: {
+    mark: '광고',
+    label: '광고: {{text}}',
+  },
+  crash: {
+    title: '문제가 생겼어요',
+    message: '저장한 기록은 동기화 전이라도 그대로 남아 있어요.',
+    restart: '다시 시작',
+  },
+  unreadableStorage: {
+    title: '도감을 열 수 없어요',
+    message: '휴대폰 저장 공간을 읽지 못했어요. 지워진 기록은 없어요.',
+  },
+  unlockNotificationTitle: '업적 달성: {{title}}',
+  datePatterns: {
+    day: 'yyyy년 M월 d일',
+    dayWithWeekday: 'yyyy년 M월 d일 (EEE)',
+    dayOfYear: 'M월 d일',
+    month: 'yyyy년 M월',
+    monthOfYear: 'M월',
+    time: 'a h:mm',
+  },
+};

@@ -1,0 +1,3 @@
+import type {recordForm as english} from '../en/recordForm';
+
+export const recordForm: typeof english = {};
