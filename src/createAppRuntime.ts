@@ -1,0 +1,44 @@
+import type {i18n as I18n} from 'i18next';
+import {findAchievement} from './domain/catalog';
+import type {Language} from './domain/types';
+import {createI18n, getDeviceLanguage} from './i18n/createI18n';
+import {
+  createServices,
+  type ServiceOptions,
+  type Services,
+} from './services/createServices';
+
+export type AppOptions = Omit<ServiceOptions, 'formatUnlockNotification'>;
+
+export interface AppRuntime {
+  services: Services;
+  i18n: I18n;
+}
+
+/** Creates the services and the translations, which follow the language preference. */
+export function createAppRuntime(options: AppOptions): AppRuntime {
+  const i18n = createI18n();
+  const services = createServices({
+    ...options,
+    formatUnlockNotification(achievementId) {
+      const {title, conditionText} = findAchievement(achievementId)!;
+      const language = i18n.language as Language;
+      return {
+        title: i18n.t('common.unlockNotificationTitle', {
+          title: title[language],
+        }),
+        body: conditionText[language],
+      };
+    },
+  });
+  services.preferences.store.subscribe(preferences => {
+    const language =
+      preferences.language === 'system'
+        ? getDeviceLanguage()
+        : preferences.language;
+    if (language !== i18n.language) {
+      void i18n.changeLanguage(language);
+    }
+  });
+  return {services, i18n};
+}
