@@ -1,16 +1,16 @@
-import {execFileSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 
 export type PhonePlatform = 'android' | 'ios';
 
 export const OUTPUT_DIRECTORY = 'build/phone';
 
-/** Returns the command's stdout. On a non-zero exit, throws an error that includes its stderr. */
+/** Returns the command's stdout. On a non-zero exit, throws an error that includes its output. */
 export function runCommand(
   command: string,
   commandArguments: string[],
   environment: Record<string, string> = {},
 ): string {
-  return execFileSync(command, commandArguments, {
+  const {error, status, stdout, stderr} = spawnSync(command, commandArguments, {
     encoding: 'utf8',
     env: {
       ...process.env,
@@ -19,6 +19,15 @@ export function runCommand(
       ...environment,
     },
     maxBuffer: Infinity,
-    stdio: 'pipe',
   });
+  if (error) {
+    throw error;
+  }
+  if (status !== 0) {
+    // Codegen reports its errors on stdout.
+    throw new Error(
+      `${command} ${commandArguments.join(' ')} exited with status ${status}:\n${stdout}${stderr}`,
+    );
+  }
+  return stdout;
 }
