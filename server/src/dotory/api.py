@@ -9,6 +9,8 @@ from dotory.achievements.router import router as achievements_router
 from dotory.auth.router import router as auth_router
 from dotory.banners.router import router as banners_router
 from dotory.health.router import router as health_router
+from dotory.pages.router import router as pages_router
+from dotory.pages.router import static_files
 from dotory.providers.router import router as providers_router
 from dotory.records.router import router as records_router
 from dotory.regions.router import router as regions_router
@@ -22,6 +24,7 @@ ROUTERS = (
     auth_router,
     providers_router,
     banners_router,
+    pages_router,
     health_router,
 )
 
@@ -37,4 +40,5 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     for router in ROUTERS:
         api.include_router(router)
+    api.mount("/static", static_files)
     return api
