@@ -85,6 +85,13 @@ module.exports = defineConfig([
   },
   {files: ['src/**/*.tsx'], ...i18next.configs['flat/recommended']},
   {
+    // Playwright requires a destructuring pattern, also for a fixture without dependencies.
+    files: ['e2e/**'],
+    rules: {
+      'no-empty-pattern': ['error', {allowObjectPatternsAsParameters: true}],
+    },
+  },
+  {
     files: ['__tests__/**/*.js'],
     languageOptions: {globals: {jest: 'readonly'}},
   },

@@ -11,7 +11,9 @@ import {copyCanvasKit, expoEnvironment} from './preview';
 
 const POLL_INTERVAL_MS = 250;
 
-const {PORT = '8000', METRO_PORT = '8081', PREVIEW_PORT = '8082'} = process.env;
+const PORT = process.env.PORT ?? '8000';
+const METRO_PORT = process.env.METRO_PORT ?? '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 const apiUrl = `http://127.0.0.1:${PORT}`;
 const metroUrl = `http://localhost:${METRO_PORT}`;
 const previewUrl = `http://localhost:${PREVIEW_PORT}`;

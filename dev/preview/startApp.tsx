@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro assets and a deferred module */
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
 import {loadAsync as loadFonts} from 'expo-font';
 import {createRoot} from 'react-dom/client';
@@ -28,7 +29,6 @@ export async function startApp(): Promise<void> {
 
   // Skia's web module reads CanvasKit when it is evaluated, so the app loads only now.
   const {DotoryApp}: typeof import('../../src/DotoryApp') =
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
     require('../../src/DotoryApp');
   AppRegistry.registerComponent('main', () => DotoryApp);
   AppRegistry.runApplication('main', {
