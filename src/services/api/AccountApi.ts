@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type {LifeRecord, LocalDate, Visit} from '../../domain/types';
+import type {LifeRecord, Visit} from '../../domain/types';
 import {getRecordFields} from '../records/getRecordFields';
 import {
   type AccountSettings,
@@ -10,9 +10,10 @@ import {
   visitSchema,
 } from '../schemas';
 import {ApiError} from './ApiError';
+import type {Schemas} from './apiTypes';
 import type {HttpClient, HttpRequest} from './HttpClient';
 
-const RECORD_PAGE_SIZE = 1000;
+const RECORD_PAGE_SIZE = 500;
 
 const recordPageSchema = z.object({
   records: z.array(recordSchema),
@@ -32,18 +33,11 @@ const regionCheckResultSchema = z.object({
   newUnlocks: z.array(unlockSchema),
 });
 
-export type RecordPage = z.infer<typeof recordPageSchema>;
-export type RecordWriteResult = z.infer<typeof recordWriteResultSchema>;
-export type RegionCheckResult = z.infer<typeof regionCheckResultSchema>;
+export type RecordWriteResult = Schemas['RecordWriteResult'];
+export type RegionCheck = Schemas['RegionCheck'];
 export type SettingsChanges = Partial<
   Omit<AccountSettings, 'lastAutoCheckDate'>
 >;
-
-export interface RegionCheck {
-  province: string;
-  district: string;
-  checkedOn: LocalDate;
-}
 
 /** The routes of one session. A 401 calls `onUnauthorized` before the request rejects. */
 export class AccountApi {
@@ -53,11 +47,11 @@ export class AccountApi {
     private readonly onUnauthorized?: (error: ApiError) => Promise<void>,
   ) {}
 
-  getBook(): Promise<z.infer<typeof bookSchema>> {
+  getBook(): Promise<Schemas['Book']> {
     return this.requestJson({method: 'GET', url: '/book'}, bookSchema);
   }
 
-  getRecordPage(cursor: string | null): Promise<RecordPage> {
+  getRecordPage(cursor: string | null): Promise<Schemas['RecordPage']> {
     const params = {cursor: cursor ?? undefined, limit: RECORD_PAGE_SIZE};
     return this.requestJson(
       {method: 'GET', url: '/records', params},
@@ -70,7 +64,12 @@ export class AccountApi {
     writtenAt: string,
   ): Promise<RecordWriteResult> {
     const {id, revision} = record;
-    const data = {id, revision, writtenAt, ...getRecordFields(record)};
+    const data: Schemas['RecordCreate'] = {
+      id,
+      revision,
+      writtenAt,
+      ...getRecordFields(record),
+    };
     return this.requestJson(
       {method: 'POST', url: '/records', data},
       recordWriteResultSchema,
@@ -83,7 +82,7 @@ export class AccountApi {
     writtenAt: string,
   ): Promise<RecordWriteResult> {
     const {id, revision} = record;
-    const data = {
+    const data: Schemas['RecordUpdate'] = {
       revision,
       baseRevision,
       writtenAt,
@@ -107,21 +106,21 @@ export class AccountApi {
     return this.requestNoContent({
       method: 'POST',
       url: '/unlocks/seen',
-      data: {achievementIds},
+      data: {achievementIds} satisfies Schemas['SeenUnlocks'],
     });
   }
 
   checkRegion(
     data: RegionCheck,
     source: Visit['source'],
-  ): Promise<RegionCheckResult> {
+  ): Promise<Schemas['RegionCheckResult']> {
     return this.requestJson(
       {method: 'POST', url: '/regions/check', params: {source}, data},
       regionCheckResultSchema,
     );
   }
 
-  getVisits(): Promise<{visits: Visit[]}> {
+  getVisits(): Promise<Schemas['VisitList']> {
     return this.requestJson(
       {method: 'GET', url: '/regions'},
       z.object({visits: z.array(visitSchema)}),
@@ -143,13 +142,17 @@ export class AccountApi {
     return this.requestNoContent({
       method: 'PUT',
       url: '/account/password',
-      data: {currentPassword, newPassword},
+      data: {currentPassword, newPassword} satisfies Schemas['PasswordChange'],
     });
   }
 
   async createRecoveryCode(currentPassword: string): Promise<string> {
     const {recoveryCode} = await this.requestJson(
-      {method: 'POST', url: '/account/recovery-code', data: {currentPassword}},
+      {
+        method: 'POST',
+        url: '/account/recovery-code',
+        data: {currentPassword} satisfies Schemas['RecoveryCodeRequest'],
+      },
       z.object({recoveryCode: z.string()}),
     );
     return recoveryCode;

@@ -1,35 +1,20 @@
 import * as z from 'zod';
 import type {ProviderName} from '../../platform/identity/IdentityProvider';
 import {userSchema} from '../schemas';
+import type {Schemas} from './apiTypes';
 import type {HttpClient} from './HttpClient';
 
 const authSessionSchema = z.object({token: z.string(), user: userSchema});
 
-export type AuthSession = z.infer<typeof authSessionSchema>;
-
-export interface Credentials {
-  loginId: string;
-  password: string;
-}
-
-export interface Recovery {
-  loginId: string;
-  recoveryCode: string;
-  newPassword: string;
-}
-
-interface ProviderSignIn {
-  idToken: string;
-  nonce?: string;
-  authorizationCode?: string;
-  timezone: string;
-}
+export type AuthSession = Schemas['AuthSession'];
+export type Credentials = Schemas['PasswordSignInRequest'];
+export type Recovery = Schemas['RecoveryRequest'];
 
 /** The routes that start and end a session. A 401 from them does not end the current one. */
 export class AuthApi {
   constructor(private readonly http: HttpClient) {}
 
-  signUp(data: Credentials & {timezone: string}): Promise<AuthSession> {
+  signUp(data: Schemas['SignUpRequest']): Promise<AuthSession> {
     return this.requestSession('/auth/signup', data);
   }
 
@@ -39,7 +24,7 @@ export class AuthApi {
 
   signInWithProvider(
     provider: ProviderName,
-    data: ProviderSignIn,
+    data: Schemas['ProviderSignInRequest'],
   ): Promise<AuthSession> {
     return this.requestSession(`/auth/${provider}`, data);
   }

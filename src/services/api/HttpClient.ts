@@ -1,4 +1,5 @@
 import {
+  AxiosHeaders,
   create as createAxios,
   type AxiosAdapter,
   type AxiosInstance,
@@ -28,7 +29,9 @@ export interface HttpRequest {
 
 function createApiError({status, headers, data}: AxiosResponse): ApiError {
   const body = errorBodySchema.safeParse(data).data;
-  const retryAfterSeconds = Number(headers['retry-after']);
+  const retryAfterSeconds = Number(
+    AxiosHeaders.from(headers as AxiosHeaders).get('Retry-After'),
+  );
   return new ApiError(body?.code ?? 'unexpected_response', {
     status,
     fieldErrors: body?.fieldErrors ?? undefined,

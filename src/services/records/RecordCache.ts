@@ -1,7 +1,10 @@
 import type {LifeRecord} from '../../domain/types';
 
-/** A record serialises to under 4 KB, so a full chunk stays below the 512 KB limit of a stored value. */
-const CHUNK_CAPACITY = 100;
+/**
+ * A record serialises to under 4 KB, so a full chunk stays below the 512 KB limit of a stored value.
+ * The 100,000 records of a full account take 800 chunks, which one atomic write can replace.
+ */
+const CHUNK_CAPACITY = 125;
 
 export type RecordChunk = readonly LifeRecord[];
 
@@ -69,9 +72,9 @@ export class RecordCache {
     deletedIds.forEach(remove);
     changedRecords.forEach(({id}) => remove(id));
 
-    // Fill the gaps in the chunks that are being rewritten anyway, then the last chunk.
+    // Fill the gaps in the chunks that are being rewritten anyway, then those in any chunk.
     const targetIndexes = [...chunksByIndex.keys()];
-    let nextIndex = Math.max(this.chunks.length - 1, 0);
+    let nextIndex = 0;
     let offset = 0;
     while (offset < changedRecords.length) {
       const index = targetIndexes.shift() ?? nextIndex++;

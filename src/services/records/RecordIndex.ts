@@ -41,8 +41,27 @@ function mergeSortedRecords(
   return merged.concat(additions.slice(additionIndex));
 }
 
-function toSyncedRecord(record: LifeRecord): LocalRecord {
-  return {...record, syncState: 'synced', failureCode: null};
+/** Lists every property: a spread gives V8 objects that are several times slower to sort and scan. */
+function createLocalRecord(
+  record: LifeRecord,
+  syncState: SyncState,
+  failureCode: string | null = null,
+): LocalRecord {
+  return {
+    id: record.id,
+    revision: record.revision,
+    categoryId: record.categoryId,
+    title: record.title,
+    date: record.date,
+    note: record.note,
+    distanceKm: record.distanceKm,
+    qualificationCode: record.qualificationCode,
+    eventTypes: record.eventTypes,
+    createdAt: record.createdAt,
+    updatedAt: record.updatedAt,
+    syncState,
+    failureCode,
+  };
 }
 
 function toLocalRecord(
@@ -50,17 +69,15 @@ function toLocalRecord(
   writes: RecordWrites | undefined,
 ): LocalRecord | undefined {
   if (!writes) {
-    return confirmedRecord && toSyncedRecord(confirmedRecord);
+    return confirmedRecord && createLocalRecord(confirmedRecord, 'synced');
   }
   const {first, last} = writes;
   const isDelete = last.kind === 'delete';
   if (first.failure) {
     const record = (isDelete && confirmedRecord) || last.record;
-    return {...record, syncState: 'failed', failureCode: first.failure.code};
+    return createLocalRecord(record, 'failed', first.failure.code);
   }
-  return isDelete
-    ? undefined
-    : {...last.record, syncState: 'pending', failureCode: null};
+  return isDelete ? undefined : createLocalRecord(last.record, 'pending');
 }
 
 /** How an update changed `listCountedRecords`. */
@@ -78,7 +95,10 @@ export class RecordIndex {
     private readonly cache: RecordCache,
     writesByRecordId: WritesByRecordId,
   ) {
-    this.records = cache.listRecords().map(toSyncedRecord).sort(compareRecords);
+    this.records = cache
+      .listRecords()
+      .map(record => createLocalRecord(record, 'synced'))
+      .sort(compareRecords);
     for (const record of this.records) {
       this.recordsById.set(record.id, record);
     }

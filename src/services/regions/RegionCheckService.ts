@@ -53,8 +53,8 @@ export class RegionCheckService {
   ) {}
 
   /** "Check here now". It prompts for the permission if needed, and joins a check in flight. */
-  checkNow(): Promise<RegionCheckOutcome> {
-    return this.startCheck('manual', async () => {
+  async checkNow(): Promise<RegionCheckOutcome> {
+    const outcome = await this.startCheck('manual', async () => {
       if (this.getCooldownSeconds() > 0) {
         return {status: 'rateLimited'};
       }
@@ -63,6 +63,11 @@ export class RegionCheckService {
         ? this.check('manual', true)
         : {status: 'denied'};
     });
+    if (outcome.status === 'deferred' || outcome.status === 'failed') {
+      // The server may have stored the visit, and the loop's backoff finds out when it is reachable.
+      void this.sync.run();
+    }
+    return outcome;
   }
 
   /** Shows the system prompt, so call it only from a tap. A grant starts the automatic check if it is due. */
@@ -72,16 +77,15 @@ export class RegionCheckService {
     return permission;
   }
 
-  /** Reads the permission, then runs the deferred manual check or today's automatic one. It never prompts. */
+  /** Reads the permission, then runs today's automatic check or the deferred manual one. It never prompts. */
   async runDueCheck(): Promise<void> {
     if ((await this.refreshPermission()) !== 'granted') {
       return;
     }
-    if (this.account.state.isRegionCheckDeferred) {
-      await this.startCheck('manual', () => this.check('manual', false));
-    }
-    if (this.isAutomaticCheckDue()) {
-      await this.startCheck('auto', () => this.check('auto', false));
+    // An automatic check also fulfils a deferred manual one.
+    const source = this.isAutomaticCheckDue() ? 'auto' : 'manual';
+    if (source === 'auto' || this.account.state.isRegionCheckDeferred) {
+      await this.startCheck(source, () => this.check(source, false));
     }
   }
 
@@ -153,12 +157,15 @@ export class RegionCheckService {
     this.store.setState({activeSource: source});
     try {
       const verdict = await getVerdict();
-      if (source === 'manual') {
-        const isRegionCheckDeferred = verdict.status === 'deferred';
-        await this.account
-          .commit(() => ({documents: {isRegionCheckDeferred}}))
-          .catch(ignoreServiceError);
-      }
+      await this.account
+        .commit(state => ({
+          documents: {
+            isRegionCheckDeferred:
+              verdict.status === 'deferred' &&
+              (source === 'manual' || state.isRegionCheckDeferred),
+          },
+        }))
+        .catch(ignoreServiceError);
       const outcome = {...verdict, source, checkedAt: this.getNowMs()};
       this.store.setState({lastOutcome: outcome});
       return outcome;

@@ -63,6 +63,7 @@ export class SessionService {
   async stop(): Promise<void> {
     this.isStopped = true;
     await this.signedIn?.account.stop();
+    await this.mutex.waitForUnlock();
   }
 
   /** Stores `session` and opens its account. Rejects with `StorageError` when the session cannot be stored. */

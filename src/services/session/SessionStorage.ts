@@ -5,7 +5,8 @@ import {userSchema} from '../schemas';
 import {DocumentStorage, parseDocument} from '../storage/DocumentStorage';
 import {guardStorage} from '../storage/StorageError';
 
-const DOCUMENT_NAME = 'session';
+const SESSION_NAME = 'session';
+const ERASURE_NAME = 'erasedUserId';
 
 const storedSessionSchema = z.object({
   user: userSchema,
@@ -30,14 +31,15 @@ export class SessionStorage {
   }
 
   async readSession(): Promise<StoredSession | undefined> {
-    const values = await this.deviceStorage.read([DOCUMENT_NAME]);
+    const values = await this.deviceStorage.read([SESSION_NAME]);
     const session = parseDocument(
-      values.get(DOCUMENT_NAME),
+      values.get(SESSION_NAME),
       storedSessionSchema,
     );
     if (!session) {
       // The document doubles as the install marker: the iOS keychain survives an uninstall.
       await this.clearToken().catch(ignoreServiceError);
+      await this.finishErasure().catch(ignoreServiceError);
     }
     return session;
   }
@@ -48,32 +50,37 @@ export class SessionStorage {
 
   /** The order of the writes ensures that no interruption pairs a token with another user. */
   async replaceSession(session: StoredSession, token: string): Promise<void> {
+    await this.finishErasure();
     await this.clearToken();
-    await this.deviceStorage.write({[DOCUMENT_NAME]: session});
+    await this.deviceStorage.write({[SESSION_NAME]: session});
     await guardStorage(this.adapters.tokenStorage.setToken(token));
   }
 
   /** Replaces the token of the stored user. */
   async renewSession(session: StoredSession, token: string): Promise<void> {
     await guardStorage(this.adapters.tokenStorage.setToken(token));
-    await this.deviceStorage.write({[DOCUMENT_NAME]: session});
+    await this.deviceStorage.write({[SESSION_NAME]: session});
   }
 
   clearToken(): Promise<void> {
     return guardStorage(this.adapters.tokenStorage.clearToken());
   }
 
-  /** Removes the session and all of the account's data in one atomic call. */
+  /** Atomically removes the session and marks the account for erasure, so an interrupted erasure resumes. */
   async eraseAccount(userId: string): Promise<void> {
-    const accountStorage = this.getAccountStorage(userId);
-    const names = await accountStorage.listNames();
-    await guardStorage(
-      this.adapters.storage.removeMany([
-        this.deviceStorage.getKey(DOCUMENT_NAME),
-        ...names.map(accountStorage.getKey),
-      ]),
-    );
-    // A token that stays behind is cleared at the next launch.
+    await this.deviceStorage.write({[ERASURE_NAME]: userId}, [SESSION_NAME]);
+    // Whatever stays behind is removed at the next launch.
     await this.clearToken().catch(ignoreServiceError);
+    await this.finishErasure().catch(ignoreServiceError);
+  }
+
+  private async finishErasure(): Promise<void> {
+    const values = await this.deviceStorage.read([ERASURE_NAME]);
+    const userId = parseDocument(values.get(ERASURE_NAME), z.string());
+    if (userId) {
+      const accountStorage = this.getAccountStorage(userId);
+      await accountStorage.remove(await accountStorage.listNames());
+      await this.deviceStorage.remove([ERASURE_NAME]);
+    }
   }
 }

@@ -1,3 +1,4 @@
+import chunk from 'lodash-es/chunk';
 import type * as z from 'zod';
 import type {KeyValueStorage} from '../../platform/storage/KeyValueStorage';
 import {ignoreServiceError} from '../errors';
@@ -7,6 +8,9 @@ export const STORAGE_FORMAT_VERSION = 1;
 
 /** Replaces a value within an atomic write, until the key itself is removed. */
 const REMOVAL_MARKER = '';
+
+/** SQLite on Android 11 and older binds at most 999 keys in a statement. */
+const MAX_KEYS_PER_REMOVAL = 900;
 
 /** Serialised documents by name. An absent document has no entry. */
 export type StoredValues = ReadonlyMap<string, string>;
@@ -76,9 +80,12 @@ export class DocumentStorage {
     }
   }
 
-  remove(names: string[]): Promise<void> {
-    return guardStorage(this.storage.removeMany(names.map(this.getKey)));
+  /** Removes `names` in order. A rejection may leave the later ones in place. */
+  async remove(names: string[]): Promise<void> {
+    for (const keys of chunk(names.map(this.getKey), MAX_KEYS_PER_REMOVAL)) {
+      await guardStorage(this.storage.removeMany(keys));
+    }
   }
 
-  readonly getKey = (name: string): string => this.prefix + name;
+  private readonly getKey = (name: string): string => this.prefix + name;
 }
