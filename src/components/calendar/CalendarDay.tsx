@@ -25,11 +25,7 @@ export interface DayContextValue {
 // Calendar passes its day component no custom props.
 export const DayContext = createContext<DayContextValue | null>(null);
 
-export function CalendarDay({
-  date: dateData,
-}: {
-  date?: DateData;
-}): ReactElement {
+export function CalendarDay({date: dateData}: {date?: DateData}): ReactElement {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
   const colors = useColors();
