@@ -55,7 +55,7 @@ class KeyCache:
         try:
             response = (await self._client.get(self._url)).raise_for_status()
             self._key_set = KeySet.import_key_set(response.json())
-        except (httpx.HTTPError, JoseError, KeyError, ValueError) as error:
+        except (httpx.HTTPError, JoseError, KeyError, TypeError, ValueError) as error:
             logger.warning("key_fetch_failed", url=self._url, error_type=type(error).__name__)
             self._has_last_fetch_failed = True
             self._next_fetch_at = self._clock() + RETRY_INTERVAL

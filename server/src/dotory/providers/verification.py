@@ -82,7 +82,8 @@ class ProviderVerifier:
             token = await self._verify_signature(encoded_token)
             claims = claims_class(token.claims, token.header, options, params)
             claims.validate(now=int(self.clock().timestamp()), leeway=LEEWAY_SECONDS)
-        except (JoseError, ValueError) as error:
+        # joserfc raises TypeError for a header of the wrong JSON type.
+        except (JoseError, TypeError, ValueError) as error:
             raise ApiError(ErrorCode.INVALID_ID_TOKEN) from error
         return token.claims
 
