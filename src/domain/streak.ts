@@ -66,6 +66,10 @@ export function findLastMissedDate(
   return fromDayNumber(run ? run.firstDay - 1 : yesterday);
 }
 
+export function hasRecordOn(runs: readonly DayRun[], date: LocalDate): boolean {
+  return findRunContaining(runs, toDayNumber(date)) !== undefined;
+}
+
 function findRunContaining(
   runs: readonly DayRun[],
   day: DayNumber,

@@ -1,1 +1,6 @@
-export const unlock = {};
+export const unlock = {
+  heading: 'Achievement unlocked!',
+  position: '{{position}} of {{totalCount}}',
+  skipAnimation: 'Skip',
+  skipAll: 'Skip all',
+};

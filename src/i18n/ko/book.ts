@@ -1,3 +1,85 @@
 import type {book as english} from '../en/book';
 
-export const book: typeof english = {};
+export const book: typeof english = {
+  addRecord: '기록하기',
+  streak: '연속 기록 {{days}}',
+  unlockedCount: '{{target}}개 중 {{current}}개 달성',
+  closest: '다음 목표',
+  complete: '도감 완성!',
+  categories: '카테고리',
+  progress: {
+    shown: '{{current}} / {{target}}',
+    spoken: '{{target}} 중 {{current}}',
+  },
+  slot: {
+    locked: '잠김',
+    unlocked: '달성',
+    recent: '새 업적',
+    recentMark: 'NEW',
+    provisional: '동기화 대기 중',
+  },
+  invitation: {
+    title: '이미 해낸 일부터 채워 봐요',
+    message: '예전에 이룬 일도 기록하면 바로 도감이 열려요.',
+    qualification_1: '자격증을 땄어요',
+    learning_graduation: '학교를 졸업했어요',
+    travel_abroad: '해외에 다녀왔어요',
+    other: '다른 일 기록하기',
+  },
+  firstLoad: {
+    loading: '도감을 펼치고 있어요…',
+    offline: '아직 도감을 받지 못했어요. 인터넷에 연결되면 바로 열려요.',
+    errorTitle: '도감을 불러오지 못했어요',
+  },
+  download: '기록을 받고 있어요',
+  detail: {
+    tiers: {bronze: '브론즈', silver: '실버', gold: '골드'},
+    types: {
+      region: '위치로 달성',
+      record: '기록으로 달성',
+      cumulative: '누적으로 달성',
+    },
+    locked: '잠김',
+    unlocked: '달성 완료',
+    provisional: {
+      title: '동기화 대기 중',
+      message: '이 휴대폰에서 먼저 열렸어요. 기록이 동기화되면 확정돼요.',
+    },
+    trigger: {
+      record: '이 기록으로 달성했어요',
+      district: '이 지역에서 달성했어요',
+      firstVisit: '첫 방문 {{date}}',
+      deleted: '이 업적을 연 기록은 삭제됐어요. 배지는 그대로 남아요.',
+      downloading: '이 업적을 연 기록을 아직 받고 있어요.',
+    },
+    progress: '진행도',
+    remaining: {
+      recordCount_one: '{{count, number}}번 더 기록하면 달성해요.',
+      recordCount_other: '{{count, number}}번 더 기록하면 달성해요.',
+      districtCount_one: '시·군·구 {{count, number}}곳 남았어요.',
+      districtCount_other: '시·군·구 {{count, number}}곳 남았어요.',
+      provinceCount_one: '시·도 {{count, number}}곳 남았어요.',
+      provinceCount_other: '시·도 {{count, number}}곳 남았어요.',
+      dayCount_one: '{{count, number}}일 남았어요.',
+      dayCount_other: '{{count, number}}일 남았어요.',
+      entryCount_one: '업적 {{count, number}}개 남았어요.',
+      entryCount_other: '업적 {{count, number}}개 남았어요.',
+      distance: '합계가 아니라 가장 긴 기록 하나가 기준이에요.',
+    },
+    requirements: '필요한 업적',
+    streak: {
+      title: '놓친 날이 있나요?',
+      loggedToday: '오늘 기록은 마쳤어요.',
+      notLoggedToday: '오늘은 아직 기록이 없어요.',
+      missedDayHint: '지난 날짜로 기록해도 연속 기록이 이어져요.',
+      logMissedDay: '{{date}} 기록하기',
+    },
+    location: {
+      title: '위치로 열리는 업적',
+      message:
+        '새로운 지역에서 도토리를 열거나 직접 확인해 보세요. 지역 이름만 저장돼요.',
+    },
+    logPastHint: '이미 해낸 일인가요? 그때 날짜로 기록해도 달성할 수 있어요.',
+    logRecord: '기록하기',
+  },
+};
