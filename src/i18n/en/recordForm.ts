@@ -82,14 +82,14 @@ export const recordForm = {
   notice: {
     changedTitle: 'Changed since you opened it',
     changed:
-      'There is a newer version of this record. If you save your changes, the sync queue asks which to keep.',
+      'There is a newer version of this record. If you save your changes, Dotory asks which one to keep.',
     reload: 'Open the newer version',
     deletedTitle: 'This record has been deleted',
     deleted: 'Your text is still here. Save it as a new record to keep it.',
     failedTitle: "This record didn't sync",
     conflict:
       'It was also changed on another device. Choose which version to keep.',
-    openSyncQueue: 'Open the sync queue',
+    openSyncQueue: 'Review in Sync',
   },
   picker: {
     search: 'Search qualifications',

@@ -84,13 +84,13 @@ export const recordForm: typeof english = {
   notice: {
     changedTitle: '그사이 기록이 바뀌었어요',
     changed:
-      '더 최근에 수정된 내용이 있어요. 고쳐서 저장하면 동기화 대기열에서 어느 쪽을 남길지 고를 수 있어요.',
+      '더 최근에 수정된 내용이 있어요. 고쳐서 저장하면 어느 쪽을 남길지 고를 수 있어요.',
     reload: '최신 내용 열기',
     deletedTitle: '삭제된 기록이에요',
     deleted: '쓰던 내용은 그대로 있어요. 남기려면 새 기록으로 저장해 주세요.',
     failedTitle: '동기화하지 못한 기록이에요',
     conflict: '다른 기기에서도 수정됐어요. 어느 쪽을 남길지 골라 주세요.',
-    openSyncQueue: '동기화 대기열 열기',
+    openSyncQueue: '동기화에서 확인하기',
   },
   picker: {
     search: '자격증 검색',

@@ -1,9 +1,9 @@
 import {memo, type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {MAX_NOTE_LENGTH, MAX_TITLE_LENGTH} from '../../../domain/validation';
-import {useTranslation} from 'react-i18next';
 import {spacing} from '../../../theme/metrics';
 import {CategoryField} from './CategoryField';
 import {DateField} from './DateField';

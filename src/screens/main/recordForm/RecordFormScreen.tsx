@@ -60,7 +60,7 @@ export function RecordFormScreen({
           </View>
         </>
       }>
-      <ScrollContent ref={scroller.attachScrollView}>
+      <ScrollContent ref={scroller.attachScrollView()}>
         <View ref={scroller.attachView('content')} style={styles.content}>
           {notice}
           <DraftFields draftForm={draftForm} scroller={scroller} />

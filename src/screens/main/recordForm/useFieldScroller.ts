@@ -21,9 +21,11 @@ export class FieldScroller {
   private readonly views = new Map<FieldName | 'content', View | null>();
   private focusedName: FieldName | null = null;
 
-  attachScrollView = (scrollView: ScrollView | null): void => {
-    this.scrollView = scrollView;
-  };
+  attachScrollView(): RefCallback<ScrollView> {
+    return scrollView => {
+      this.scrollView = scrollView;
+    };
+  }
 
   /** `content` is the scroll view's only child, from which the fields are measured. */
   attachView(name: FieldName | 'content'): RefCallback<View> {

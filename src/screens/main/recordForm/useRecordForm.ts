@@ -68,12 +68,14 @@ export function useRecordForm({
   const [defaultValues] = useState(() =>
     createRecordDraft({...initialFields, date: initialFields?.date ?? today}),
   );
-  const draftForm = useForm({
-    defaultValues,
-    context: {today, storedDate},
-    resolver: resolveDraft,
-    shouldFocusError: false,
-  });
+  const draftForm = useForm<RecordDraft, RecordValidationContext, RecordFields>(
+    {
+      defaultValues,
+      context: {today, storedDate},
+      resolver: resolveDraft,
+      shouldFocusError: false,
+    },
+  );
   const {isDirty} = draftForm.formState;
   const discardGuard = useDiscardGuard(isDirty);
   const scroller = useFieldScroller();
