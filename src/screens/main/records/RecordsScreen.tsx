@@ -1,6 +1,41 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../../components/IconButton';
+import {Screen} from '../../../components/Screen';
+import {CalendarView} from './CalendarView';
+import {DownloadNotice} from './DownloadNotice';
+import {FailureNotice} from './FailureNotice';
+import {ListView} from './ListView';
+import {SearchView} from './SearchView';
+import {useRecordsScreen} from './useRecordsScreen';
+import {ViewSwitch} from './ViewSwitch';
 
 export function RecordsScreen(): ReactElement {
-  return <View />;
+  const {t} = useTranslation();
+  const {records, view, setView, isSearching, setIsSearching} =
+    useRecordsScreen();
+  const SelectedView = view === 'list' ? ListView : CalendarView;
+
+  const accessory = (
+    <>
+      {!isSearching && <ViewSwitch value={view} onChange={setView} />}
+      <IconButton
+        icon={isSearching ? 'close' : 'search'}
+        label={t(isSearching ? 'records.search.close' : 'records.search.open')}
+        onPress={() => setIsSearching(!isSearching)}
+      />
+    </>
+  );
+
+  return (
+    <Screen isTab header={{title: t('common.tabs.records'), accessory}}>
+      <FailureNotice />
+      <DownloadNotice />
+      {isSearching ? (
+        <SearchView records={records} />
+      ) : (
+        <SelectedView records={records} />
+      )}
+    </Screen>
+  );
 }

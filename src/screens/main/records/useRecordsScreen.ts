@@ -1,0 +1,50 @@
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {BackHandler, Platform} from 'react-native';
+import {useRecords} from '../../../context/useRecords';
+import type {LocalRecord} from '../../../services/records/RecordIndex';
+import type {RecordsView} from './ViewSwitch';
+
+interface RecordsScreenState {
+  records: readonly LocalRecord[];
+  view: RecordsView;
+  setView: (view: RecordsView) => void;
+  isSearching: boolean;
+  setIsSearching: (isSearching: boolean) => void;
+}
+
+/** Keeps the last shown records while the tab is hidden, so that it does no grouping or searching then. */
+function useShownRecords(): readonly LocalRecord[] {
+  const records = useRecords();
+  const isFocused = useIsFocused();
+  const [shownRecords, setShownRecords] = useState(records);
+  if (isFocused && shownRecords !== records) {
+    setShownRecords(records);
+  }
+  return shownRecords;
+}
+
+export function useRecordsScreen(): RecordsScreenState {
+  const records = useShownRecords();
+  const [view, setView] = useState<RecordsView>('list');
+  const [isSearching, setIsSearching] = useState(false);
+
+  // Android's back button closes the search before it leaves the tab.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching || Platform.OS !== 'android') {
+        return;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          setIsSearching(false);
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [isSearching]),
+  );
+
+  return {records, view, setView, isSearching, setIsSearching};
+}
