@@ -1,1 +1,86 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Your life, one achievement at a time.',
+  privacyNote: 'Your book is private.',
+  privacyPolicy: 'Privacy policy',
+  linkFailed: "Couldn't open that page.",
+  providers: {kakao: 'Kakao', google: 'Google', apple: 'Apple'},
+  // The three providers prescribe their labels.
+  methods: {
+    kakao: 'Login with Kakao',
+    google: 'Sign in with Google',
+    apple: 'Sign in with Apple',
+    password: 'Use ID and password',
+  },
+  refused: "{{provider}} didn't sign you in. Try again.",
+  unconfigured: "{{provider}} sign-in isn't available yet. Choose another way.",
+  expired: {
+    title: 'Your session has ended',
+    password: 'Sign in again as {{loginId}}. Unsent records are kept.',
+    provider: 'Sign in again with {{provider}}. Unsent records are kept.',
+  },
+  deleted: {
+    title: 'Account deleted',
+    message: 'Your book has been erased. Thank you for using Dotory.',
+  },
+  modes: {
+    label: 'Sign in or sign up',
+    signIn: {tab: 'Sign in', title: 'Welcome back', submit: 'Sign in'},
+    signUp: {
+      tab: 'Sign up',
+      title: 'Start your book',
+      submit: 'Create account',
+    },
+  },
+  loginId: {
+    label: 'ID',
+    hint: '{{min}}–{{max}} letters, digits or underscores.',
+    errors: {
+      required: 'Enter your ID.',
+      too_short: 'Use at least {{min}} characters.',
+      too_long: 'Use {{max}} characters or fewer.',
+      contains_hangul: 'Switch your keyboard to English. IDs have no Hangul.',
+      invalid_character: 'Use only letters, digits and underscores.',
+    },
+  },
+  password: {
+    label: 'Password',
+    currentLabel: 'Current password',
+    newLabel: 'New password',
+    hint: 'At least {{min}} characters, with a letter and a digit.',
+    show: 'Show password',
+    hide: 'Hide password',
+    errors: {
+      required: 'Enter a password.',
+      too_short: 'Use at least {{min}} characters.',
+      too_long: 'Use {{max}} characters or fewer.',
+      missing_letter: 'Add at least one letter.',
+      missing_digit: 'Add at least one digit.',
+      invalid_character: "This has a character that can't be used.",
+    },
+  },
+  recover: {
+    link: 'Forgot password?',
+    title: 'Forgot password',
+    message: 'Enter the recovery code you saved, and choose a new password.',
+    codeLabel: 'Recovery code',
+    codeHint: 'Capitals, spaces and dashes make no difference.',
+    codeRequired: 'Enter your recovery code.',
+    noCodeTitle: 'No code?',
+    noCodeMessage:
+      "We keep no email address, so we can't send one. If another phone is still signed in, export your book there.",
+    submit: 'Reset password',
+  },
+  recoveryCode: {
+    title: 'Your recovery code',
+    message:
+      'If you forget your password, this code is the only way back into your book.',
+    shownOnce: "It's shown only once. Keep it somewhere safe.",
+    worksOnce: 'It works once, and replaces any earlier code.',
+    copy: 'Copy code',
+    copied: 'Copied',
+    copyFailed: "Couldn't copy. Write the code down instead.",
+    acknowledge: "I've saved it",
+    reminder: 'Save the code first, then tap the button below.',
+    notIssued: "We couldn't make a recovery code. Get one in Settings.",
+  },
+};

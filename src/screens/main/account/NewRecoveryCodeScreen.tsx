@@ -1,6 +1,45 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/Card';
+import {useServices} from '../../../context/useServices';
+import {FormScreen} from '../../auth/FormScreen';
+import {PasswordField} from '../../auth/PasswordField';
+import {SceneIntro} from '../../auth/SceneIntro';
+import {useAccountForm} from '../../auth/useAccountForm';
+import {useCloseAfterRecoveryCode} from './useCloseAfterRecoveryCode';
 
 export function NewRecoveryCodeScreen(): ReactElement {
-  return <View />;
+  const {t} = useTranslation();
+  const {auth} = useServices();
+  const closeAfterRecoveryCode = useCloseAfterRecoveryCode();
+
+  const form = useAccountForm<{password: string}>({
+    defaultValues: {password: ''},
+    fieldByErrorCode: {wrong_password: 'password'},
+    async sendRequest({password}) {
+      await auth.createRecoveryCode(password);
+      closeAfterRecoveryCode(t('settings.newRecoveryCode.done'));
+    },
+  });
+
+  return (
+    <FormScreen
+      title={t('settings.newRecoveryCode.title')}
+      form={form}
+      submitLabel={t('settings.newRecoveryCode.submit')}>
+      <SceneIntro
+        scene="sceneKey"
+        message={t('settings.newRecoveryCode.message')}
+      />
+      <Card>
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('auth.password.currentLabel')}
+          returnKeyType="go"
+          onSubmitEditing={form.submit}
+        />
+      </Card>
+    </FormScreen>
+  );
 }

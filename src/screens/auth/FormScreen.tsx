@@ -1,0 +1,41 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Button, type ButtonProps} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import type {FormSubmission} from './useAccountForm';
+
+interface FormScreenProps {
+  title: string;
+  form: FormSubmission;
+  submitLabel: string;
+  submitVariant?: ButtonProps['variant'];
+  children: ReactNode;
+}
+
+/** Pins the submit button and the request's error above the keyboard. */
+export function FormScreen({
+  title,
+  form: {submit, isSubmitting, errorMessage},
+  submitLabel,
+  submitVariant,
+  children,
+}: FormScreenProps): ReactElement {
+  return (
+    <Screen
+      header={{title}}
+      footer={
+        <>
+          {errorMessage && <Notice tone="error" message={errorMessage} />}
+          <Button
+            label={submitLabel}
+            variant={submitVariant}
+            isBusy={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }>
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}

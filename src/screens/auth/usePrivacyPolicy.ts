@@ -1,0 +1,14 @@
+import {useTranslation} from 'react-i18next';
+import {useToast} from '../../components/Toast';
+import {useServices} from '../../context/useServices';
+
+/** Returns a function that opens the server's privacy page in the browser. */
+export function usePrivacyPolicy(): () => Promise<void> {
+  const {t} = useTranslation();
+  const {adapters, apiUrl} = useServices();
+  const showToast = useToast();
+  return () =>
+    adapters.linkOpener
+      .openUrl(`${apiUrl}/privacy`)
+      .catch(() => showToast(t('auth.linkFailed'), 'error'));
+}

@@ -1,0 +1,10 @@
+import {useTranslation} from 'react-i18next';
+import {useToast} from '../../../components/Toast';
+import {describeError} from '../../../i18n/describeError';
+
+/** Returns a rejection handler that shows a service's error as a toast. */
+export function useErrorToast(): (error: unknown) => void {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  return error => showToast(describeError(t, error), 'error');
+}
