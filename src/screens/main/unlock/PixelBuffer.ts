@@ -5,25 +5,26 @@ export const STAGE_SIZE = 64;
 export const STAGE_CENTER = STAGE_SIZE / 2;
 export const BYTES_PER_PIXEL = 4;
 
-const parseHexColor = memoize((color: string): Uint8Array => {
+/** Returns the RGBA bytes of `color` as one word in the device's byte order. */
+const packColor = memoize((color: string): number => {
   const value = parseInt(color.slice(1), 16);
-  return Uint8Array.of(value >> 16, value >> 8, value, 0xff);
+  const bytes = Uint8Array.of(value >> 16, value >> 8, value, 0xff);
+  return new Uint32Array(bytes.buffer)[0]!;
 });
 
 /** A square of premultiplied RGBA pixels, initially transparent. Colours are `#rrggbb`. */
 export class PixelBuffer {
-  readonly bytes = new Uint8Array(STAGE_SIZE * STAGE_SIZE * BYTES_PER_PIXEL);
+  private readonly pixels = new Uint32Array(STAGE_SIZE * STAGE_SIZE);
+  readonly bytes = new Uint8Array(this.pixels.buffer);
 
   /** Ignores coordinates outside the stage. */
   setPixel(x: number, y: number, color: string): void {
     if (x >= 0 && x < STAGE_SIZE && y >= 0 && y < STAGE_SIZE) {
-      this.bytes.set(
-        parseHexColor(color),
-        (y * STAGE_SIZE + x) * BYTES_PER_PIXEL,
-      );
+      this.pixels[y * STAGE_SIZE + x] = packColor(color);
     }
   }
 
+  /** The rectangle must lie inside the stage. */
   fillRectangle(
     left: number,
     top: number,
@@ -32,9 +33,8 @@ export class PixelBuffer {
     color: string,
   ): void {
     for (let y = top; y < top + height; y++) {
-      for (let x = left; x < left + width; x++) {
-        this.setPixel(x, y, color);
-      }
+      const start = y * STAGE_SIZE + left;
+      this.pixels.fill(packColor(color), start, start + width);
     }
   }
 

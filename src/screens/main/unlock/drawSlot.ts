@@ -1,8 +1,6 @@
 import {badgePixels, palette} from '../../../assets/generated/badgePixels';
 import type {Achievement} from '../../../domain/catalog';
-import {
-  darkPalette,
-  lightPalette,
+import {lightPalette,
   overlayPalette,
 } from '../../../theme/palette';
 import {type PixelBuffer, STAGE_CENTER} from './PixelBuffer';
@@ -15,7 +13,10 @@ const INNER_SIZE = SLOT_SIZE - 2;
 const SHUTTER_WIDTH = INNER_SIZE / 2;
 const GLINT_WIDTH = 4;
 const OUTLINE_KEY = 'k';
+/** The light behind the shutters. */
+const LIGHT_COLOR = getSpriteColor('Y');
 
+const PADLOCK_POSITION = {x: 10, y: 9};
 const PADLOCK_ROWS = [
   '...kkkkkk...',
   '..kllllggk..',
@@ -36,7 +37,7 @@ function getSpriteColor(key: string): string {
   return palette[key]!;
 }
 
-/** Draws the frame, the badge and, until they are open, the shutters. */
+/** Draws the frame, the badge and, until they are open, the shutters and the padlock. */
 export function drawSlot(
   buffer: PixelBuffer,
   {tier, badgeAsset}: Achievement,
@@ -44,11 +45,14 @@ export function drawSlot(
 ): void {
   const left = STAGE_CENTER - SLOT_SIZE / 2 + frame.offsetX;
   const top = STAGE_CENTER - SLOT_SIZE / 2 + frame.offsetY;
-  const [borderColor, fillColor] = {
-    silhouette: [getSpriteColor('g'), darkPalette.silverFill],
-    flash: [overlayPalette.text, overlayPalette.highlight],
-    color: [lightPalette[`${tier}Frame`], lightPalette[`${tier}Fill`]],
-  }[frame.badgeStyle] as [string, string];
+  const {borderColor, fillColor} = {
+    silhouette: {borderColor: getSpriteColor('g'), fillColor: LIGHT_COLOR},
+    flash: {borderColor: overlayPalette.text, fillColor: getSpriteColor('y')},
+    color: {
+      borderColor: lightPalette[`${tier}Frame`],
+      fillColor: lightPalette[`${tier}Fill`],
+    },
+  }[frame.badgeStyle];
 
   buffer.fillRectangle(left + 1, top + 1, INNER_SIZE, INNER_SIZE, fillColor);
   buffer.drawSprite(
@@ -59,6 +63,14 @@ export function drawSlot(
   );
   drawShutters(buffer, left + 1, top + 1, frame);
   drawBorder(buffer, left, top, borderColor);
+  if (frame.padlockOffsetY !== null) {
+    buffer.drawSprite(
+      PADLOCK_ROWS,
+      left + PADLOCK_POSITION.x,
+      top + PADLOCK_POSITION.y + frame.padlockOffsetY,
+      getSpriteColor,
+    );
+  }
 }
 
 function getBadgeColor(
@@ -67,7 +79,7 @@ function getBadgeColor(
   {badgeStyle, burstProgress}: UnlockFrame,
 ): string {
   if (badgeStyle !== 'color') {
-    return getSpriteColor(badgeStyle === 'flash' ? 'w' : 'G');
+    return getSpriteColor(badgeStyle === 'flash' ? 'w' : OUTLINE_KEY);
   }
   const glintEnd =
     getIntervalProgress(burstProgress, 0.5, 1) * (2 * BADGE_SIZE + GLINT_WIDTH);
@@ -126,14 +138,12 @@ function drawShutters(
   if (gap === 0) {
     const centerY = top + INNER_SIZE / 2;
     const radius = Math.round((seamProgress * INNER_SIZE) / 2);
-    const lightColor = getSpriteColor('Y');
     buffer.fillRectangle(
       seamX - 1,
       centerY - radius,
       2,
       2 * radius,
-      lightColor,
+      LIGHT_COLOR,
     );
-    buffer.drawSprite(PADLOCK_ROWS, seamX - 6, centerY - 7, getSpriteColor);
   }
 }

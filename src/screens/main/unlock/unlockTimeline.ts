@@ -2,6 +2,8 @@ export const UNLOCK_DURATION_MS = 1500;
 export const CROSS_FADE_DURATION_MS = 400;
 
 const SHAKE_END_MS = 480;
+const PADLOCK_START_MS = 400;
+const PADLOCK_END_MS = 680;
 const SHUTTER_END_MS = 720;
 const FLASH_START_MS = 840;
 /** The time at which the badge takes its colours. */
@@ -9,12 +11,15 @@ export const REVEAL_TIME_MS = 920;
 const HOP_END_MS = 1200;
 
 const SHAKE_OFFSETS = [0, 0, -1, 1, 0, 0, -1, 1, -2, 2, -2, 2];
+const PADLOCK_OFFSETS = [-1, -3, -3, 0, 6, 15, 27];
 const HOP_OFFSETS = [-1, -2, -3, -3, -2, -1, 1];
 
 /** Offsets are whole pixels, and each progress runs from 0 to 1. */
 export interface UnlockFrame {
   offsetX: number;
   offsetY: number;
+  /** Null once the padlock has fallen away. */
+  padlockOffsetY: number | null;
   /** How far the light has spread along the seam of the closed shutters. */
   seamProgress: number;
   shutterProgress: number;
@@ -53,6 +58,13 @@ export function getUnlockFrame(timeMs: number): UnlockFrame {
       HOP_OFFSETS,
       getIntervalProgress(timeMs, REVEAL_TIME_MS, HOP_END_MS),
     ),
+    padlockOffsetY:
+      timeMs < PADLOCK_END_MS
+        ? getOffset(
+            PADLOCK_OFFSETS,
+            getIntervalProgress(timeMs, PADLOCK_START_MS, PADLOCK_END_MS),
+          )
+        : null,
     seamProgress: shakeProgress,
     shutterProgress: getIntervalProgress(timeMs, SHAKE_END_MS, SHUTTER_END_MS),
     badgeStyle: getBadgeStyle(timeMs),

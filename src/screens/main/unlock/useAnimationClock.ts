@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 
 /** 25 frames a second, the rate of a sprite animation. */
-export const FRAME_DURATION_MS = 40;
+const FRAME_DURATION_MS = 40;
 /** After a longer stall, such as loading Skia or a system dialog, the animation resumes where it was. */
 const MAX_STEP_MS = 100;
 
