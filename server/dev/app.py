@@ -14,11 +14,13 @@ from dev.provider_stand_in import ProviderStandIn, generate_signing_key
 from dotory.app import create_app
 from dotory.clock import read_system_clock
 from dotory.config import Config
-from dotory.providers.schemas import ProviderName
+from dotory.providers.schemas import AppleNotification, ProviderName
 from dotory.schemas import NoNul, RequestModel, ResponseModel
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1|\[::1\])(:[0-9]+)?"
 MAX_OFFSET_MS = timedelta(days=50 * 365) // timedelta(milliseconds=1)
+
+Subject = Annotated[str, Field(min_length=1, max_length=255), NoNul]
 
 
 @dataclass
@@ -35,8 +37,12 @@ class ClockOffset(RequestModel):
 
 class IdTokenRequest(RequestModel):
     provider: ProviderName
-    subject: Annotated[str, Field(min_length=1, max_length=255), NoNul]
+    subject: Subject
     nonce: str | None = Field(default=None, max_length=200)
+
+
+class AppleNotificationRequest(RequestModel):
+    subject: Subject
 
 
 class IssuedIdToken(ResponseModel):
@@ -58,6 +64,11 @@ def create_control_router(clock: OffsetClock, providers: ProviderStandIn) -> API
             id_token=providers.sign_claims(claims),
             authorization_code=secrets.token_urlsafe() if body.provider == "apple" else None,
         )
+
+    @router.post("/apple-notification")
+    async def issue_apple_notification(body: AppleNotificationRequest) -> AppleNotification:
+        claims = providers.build_notification_claims("consent-revoked", body.subject)
+        return AppleNotification(payload=providers.sign_claims(claims))
 
     return router
 

@@ -1,5 +1,6 @@
 """Kakao, Google and Apple in this process: a token issuer and the endpoints the server calls."""
 
+import json
 from dataclasses import dataclass
 from typing import Any
 from urllib.parse import parse_qsl
@@ -44,6 +45,12 @@ class ProviderStandIn:
         elif nonce is not None:
             claims["nonce"] = build_nonce_claim(PROVIDERS[provider], nonce)
         return claims
+
+    def build_notification_claims(self, event_type: str, subject: str) -> dict[str, Any]:
+        """Build the claims of an Apple server-to-server notification."""
+        claims = self.build_claims("apple", subject, nonce=None)
+        event = {"type": event_type, "sub": claims.pop("sub"), "event_time": claims["iat"] * 1000}
+        return {**claims, "events": json.dumps(event)}
 
     def sign_claims(self, claims: dict[str, Any]) -> str:
         return jwt.encode({"alg": "RS256", "kid": self.signing_key.kid}, claims, self.signing_key)

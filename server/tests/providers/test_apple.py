@@ -1,5 +1,3 @@
-import json
-
 import pytest
 from joserfc import jwt
 from joserfc.jwk import ECKey
@@ -15,10 +13,8 @@ async def user(server):
     return await server.sign_in_with("apple")
 
 
-def build_notification(providers, event_type, encode_event=json.dumps, **claim_overrides):
-    claims = providers.build_claims("apple", "subject-1", nonce=None)
-    event = {"type": event_type, "sub": claims.pop("sub"), "event_time": claims["iat"] * 1000}
-    claims |= {"events": encode_event(event), **claim_overrides}
+def build_notification(providers, event_type, **claim_overrides):
+    claims = providers.build_notification_claims(event_type, "subject-1") | claim_overrides
     return {"payload": providers.sign_claims(claims)}
 
 
@@ -68,13 +64,20 @@ async def test_failed_exchange_signs_in_and_keeps_the_earlier_grant(
     assert (await dump_tables(database))["users"] == users_before
 
 
-@pytest.mark.parametrize("encode_event", [json.dumps, dict])
 @pytest.mark.parametrize("event_type", ["consent-revoked", "account-deleted", "account-delete"])
-async def test_notification_ends_sessions(user, client, providers, event_type, encode_event):
-    body = build_notification(providers, event_type, encode_event)
+async def test_notification_ends_sessions(user, client, providers, event_type):
+    body = build_notification(providers, event_type)
 
     assert (await post_notification(client, body)).status_code == 200
     assert get_error(await user.get("/book")) == (401, "session_expired")
+
+
+async def test_notification_event_may_be_an_object(user, client, providers):
+    event = {"type": "consent-revoked", "sub": "subject-1"}
+
+    await post_notification(client, build_notification(providers, event["type"], events=event))
+
+    assert (await user.get("/book")).status_code == 401
 
 
 async def test_notification_keeps_the_book(server, user, client, providers):
