@@ -1,18 +1,10 @@
-import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import {spacing} from '../theme/metrics';
-import {useColors} from '../theme/themes';
-import {AppText} from './AppText';
+import type {ReactElement} from 'react';
 import {FlatPressable} from './FlatPressable';
 import {FormField, type FormFieldProps} from './FormField';
-import {Icon} from './Icon';
-import {PixelFrame} from './PixelFrame';
+import {SelectFace, type SelectFaceProps} from './SelectFace';
 
-interface SelectFieldProps extends FormFieldProps {
-  valueText: string | undefined;
-  placeholder?: string;
-  /** Shown before the value. */
-  image?: ReactNode;
+interface SelectFieldProps
+  extends FormFieldProps, Omit<SelectFaceProps, 'hasError'> {
   onPress: () => void;
 }
 
@@ -24,37 +16,18 @@ export function SelectField({
   onPress,
   ...fieldProps
 }: SelectFieldProps): ReactElement {
-  const colors = useColors();
-  const shownText = valueText ?? placeholder;
   return (
     <FormField {...fieldProps}>
       <FlatPressable
-        aria-label={`${fieldProps.label}: ${shownText}`}
+        aria-label={`${fieldProps.label}: ${valueText ?? placeholder}`}
         onPress={() => onPress()}>
-        <PixelFrame
-          borderColor={fieldProps.error ? colors.error : colors.border}
-          fillColor={colors.field}
-          style={styles.frame}>
-          {image}
-          <AppText
-            color={valueText === undefined ? 'textSecondary' : 'text'}
-            style={styles.value}>
-            {shownText}
-          </AppText>
-          <Icon name="down" color="textSecondary" size={12} />
-        </PixelFrame>
+        <SelectFace
+          valueText={valueText}
+          placeholder={placeholder}
+          image={image}
+          hasError={fieldProps.error !== undefined}
+        />
       </FlatPressable>
     </FormField>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: 48,
-    padding: spacing.md,
-  },
-  value: {flex: 1},
-});
