@@ -1,64 +1,75 @@
-import * as z from 'zod';
+import * as v from 'valibot';
+import {recordCategories} from '../domain/catalog';
 import type {Schemas} from './api/apiTypes';
 
 // These validate both the server's responses and the values read from storage.
 
-export const recordSchema = z.object({
-  id: z.string(),
-  revision: z.string(),
-  categoryId: z.enum([
-    'qualification',
-    'exercise',
-    'learning',
-    'travel',
-    'everyday',
-  ]),
-  title: z.string(),
-  date: z.iso.date(),
-  note: z.string().nullable(),
-  distanceKm: z.number().nullable(),
-  qualificationCode: z.string().nullable(),
-  eventTypes: z.array(z.string()),
-  createdAt: z.string(),
-  updatedAt: z.string(),
-}) satisfies z.ZodType<Schemas['Record']>;
+const recordCategoryIds = new Set<unknown>(recordCategories.map(({id}) => id));
 
-export const unlockSchema = z.object({
-  achievementId: z.string(),
-  unlockedAt: z.string(),
-  triggerType: z.enum(['region', 'record', 'cumulative']),
-  triggerId: z.string().nullable(),
-  seen: z.boolean(),
-}) satisfies z.ZodType<Schemas['Unlock']>;
+function isString(value: unknown): value is string {
+  return typeof value === 'string';
+}
 
-export const visitSchema = z.object({
-  id: z.string(),
-  province: z.string(),
-  district: z.string(),
-  firstVisitedOn: z.iso.date(),
-  source: z.enum(['auto', 'manual']),
-}) satisfies z.ZodType<Schemas['Visit']>;
+/** A plain predicate, because a launch checks every record and an object schema would copy each one. */
+function isRecord(value: unknown): boolean {
+  const record: {[Key in keyof Schemas['Record']]?: unknown} = value ?? {};
+  return (
+    isString(record.id) &&
+    isString(record.revision) &&
+    recordCategoryIds.has(record.categoryId) &&
+    isString(record.title) &&
+    isString(record.date) &&
+    v.ISO_DATE_REGEX.test(record.date) &&
+    (record.note === null || isString(record.note)) &&
+    (record.distanceKm === null || typeof record.distanceKm === 'number') &&
+    (record.qualificationCode === null || isString(record.qualificationCode)) &&
+    Array.isArray(record.eventTypes) &&
+    record.eventTypes.every(isString) &&
+    isString(record.createdAt) &&
+    isString(record.updatedAt)
+  );
+}
 
-export const bookSchema = z.object({
-  unlocks: z.array(unlockSchema),
-  streakDayCount: z.number(),
-  recordCount: z.number(),
-}) satisfies z.ZodType<Schemas['Book']>;
+export const recordSchema = v.custom<Schemas['Record']>(isRecord);
 
-export const settingsSchema = z.object({
-  autoLocation: z.boolean(),
-  notifications: z.boolean(),
-  timezone: z.string(),
-  lastAutoCheckDate: z.iso.date().nullable(),
-}) satisfies z.ZodType<Schemas['Settings']>;
+export const localDateSchema = v.pipe(v.string(), v.isoDate());
 
-export const userSchema = z.object({
-  id: z.string(),
-  authProvider: z.enum(['password', 'kakao', 'google', 'apple']),
-  loginId: z.string().nullable(),
-  createdAt: z.string(),
-  timezone: z.string(),
-}) satisfies z.ZodType<Schemas['User']>;
+export const unlockSchema = v.object({
+  achievementId: v.string(),
+  unlockedAt: v.string(),
+  triggerType: v.picklist(['region', 'record', 'cumulative']),
+  triggerId: v.nullable(v.string()),
+  seen: v.boolean(),
+}) satisfies v.GenericSchema<Schemas['Unlock']>;
 
-export type AccountSettings = z.infer<typeof settingsSchema>;
-export type User = z.infer<typeof userSchema>;
+export const visitSchema = v.object({
+  id: v.string(),
+  province: v.string(),
+  district: v.string(),
+  firstVisitedOn: localDateSchema,
+  source: v.picklist(['auto', 'manual']),
+}) satisfies v.GenericSchema<Schemas['Visit']>;
+
+export const bookSchema = v.object({
+  unlocks: v.array(unlockSchema),
+  streakDayCount: v.number(),
+  recordCount: v.number(),
+}) satisfies v.GenericSchema<Schemas['Book']>;
+
+export const settingsSchema = v.object({
+  autoLocation: v.boolean(),
+  notifications: v.boolean(),
+  timezone: v.string(),
+  lastAutoCheckDate: v.nullable(localDateSchema),
+}) satisfies v.GenericSchema<Schemas['Settings']>;
+
+export const userSchema = v.object({
+  id: v.string(),
+  authProvider: v.picklist(['password', 'kakao', 'google', 'apple']),
+  loginId: v.nullable(v.string()),
+  createdAt: v.string(),
+  timezone: v.string(),
+}) satisfies v.GenericSchema<Schemas['User']>;
+
+export type AccountSettings = v.InferOutput<typeof settingsSchema>;
+export type User = v.InferOutput<typeof userSchema>;

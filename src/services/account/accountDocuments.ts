@@ -1,6 +1,7 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 import {
   bookSchema,
+  localDateSchema,
   settingsSchema,
   unlockSchema,
   visitSchema,
@@ -10,25 +11,27 @@ import {parseDocument, type StoredValues} from '../storage/DocumentStorage';
 /** An account's small documents. Each is stored under its own name. */
 export const documentSchemas = {
   /** Null until the first pull. `pulledOn` is the day that `streakDayCount` refers to. */
-  book: bookSchema.extend({pulledOn: z.iso.date()}).nullable(),
+  book: v.nullable(
+    v.object({...bookSchema.entries, pulledOn: localDateSchema}),
+  ),
   /** Null until the first pull. */
-  confirmedSettings: settingsSchema.nullable(),
-  visits: z.array(visitSchema),
+  confirmedSettings: v.nullable(settingsSchema),
+  visits: v.array(visitSchema),
   /** `isComplete` turns true when a pull from an empty cursor reaches the last page. */
-  download: z.object({cursor: z.string().nullable(), isComplete: z.boolean()}),
-  lastSyncedAt: z.string().nullable(),
+  download: v.object({cursor: v.nullable(v.string()), isComplete: v.boolean()}),
+  lastSyncedAt: v.nullable(v.string()),
   /** `revision` identifies the record write that earned the unlock. */
-  provisionalUnlocks: z.array(
-    z.object({unlock: unlockSchema, revision: z.string()}),
+  provisionalUnlocks: v.array(
+    v.object({unlock: unlockSchema, revision: v.string()}),
   ),
   /** The achievements whose overlay this device has shown. */
-  playedIds: z.array(z.string()),
+  playedIds: v.array(v.string()),
   /** True while a manual region check waits for a connection. */
-  isRegionCheckDeferred: z.boolean(),
+  isRegionCheckDeferred: v.boolean(),
 };
 
 export type AccountDocuments = {
-  [Name in keyof typeof documentSchemas]: z.infer<
+  [Name in keyof typeof documentSchemas]: v.InferOutput<
     (typeof documentSchemas)[Name]
   >;
 };

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 import {type Outbox, outboxEntrySchema} from '../outbox/OutboxEntry';
 import type {RecordChunk} from '../records/RecordCache';
 import {recordSchema} from '../schemas';
@@ -16,7 +16,7 @@ import {
 export const OUTBOX_PREFIX = 'outbox/';
 export const CHUNK_PREFIX = 'records/';
 
-const chunkSchema = z.array(recordSchema);
+const chunkSchema = v.array(recordSchema);
 
 export interface LoadedAccount {
   documents: AccountDocuments;

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 import type {LifeRecord, Visit} from '../../domain/types';
 import {getRecordFields} from '../records/getRecordFields';
 import {
@@ -15,22 +15,22 @@ import type {HttpClient, HttpRequest} from './HttpClient';
 
 const RECORD_PAGE_SIZE = 500;
 
-const recordPageSchema = z.object({
-  records: z.array(recordSchema),
-  deletedIds: z.array(z.string()),
-  cursor: z.string(),
-  hasMore: z.boolean(),
+const recordPageSchema = v.object({
+  records: v.array(recordSchema),
+  deletedIds: v.array(v.string()),
+  cursor: v.string(),
+  hasMore: v.boolean(),
 });
 
-const recordWriteResultSchema = z.object({
+const recordWriteResultSchema = v.object({
   record: recordSchema,
-  newUnlocks: z.array(unlockSchema),
+  newUnlocks: v.array(unlockSchema),
 });
 
-const regionCheckResultSchema = z.object({
+const regionCheckResultSchema = v.object({
   visit: visitSchema,
-  isNew: z.boolean(),
-  newUnlocks: z.array(unlockSchema),
+  isNew: v.boolean(),
+  newUnlocks: v.array(unlockSchema),
 });
 
 export type RecordWriteResult = Schemas['RecordWriteResult'];
@@ -123,7 +123,7 @@ export class AccountApi {
   getVisits(): Promise<Schemas['VisitList']> {
     return this.requestJson(
       {method: 'GET', url: '/regions'},
-      z.object({visits: z.array(visitSchema)}),
+      v.object({visits: v.array(visitSchema)}),
     );
   }
 
@@ -153,7 +153,7 @@ export class AccountApi {
         url: '/account/recovery-code',
         data: {currentPassword} satisfies Schemas['RecoveryCodeRequest'],
       },
-      z.object({recoveryCode: z.string()}),
+      v.object({recoveryCode: v.string()}),
     );
     return recoveryCode;
   }
@@ -164,7 +164,7 @@ export class AccountApi {
 
   private requestJson<Body>(
     request: HttpRequest,
-    schema: z.ZodType<Body>,
+    schema: v.GenericSchema<unknown, Body>,
   ): Promise<Body> {
     return this.http
       .requestJson({...request, token: this.token}, schema)

@@ -1,10 +1,10 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 import type {ProviderName} from '../../platform/identity/IdentityProvider';
 import {userSchema} from '../schemas';
 import type {Schemas} from './apiTypes';
 import type {HttpClient} from './HttpClient';
 
-const authSessionSchema = z.object({token: z.string(), user: userSchema});
+const authSessionSchema = v.object({token: v.string(), user: userSchema});
 
 export type AuthSession = Schemas['AuthSession'];
 export type Credentials = Schemas['PasswordSignInRequest'];
@@ -36,7 +36,7 @@ export class AuthApi {
   async createNonce(): Promise<string> {
     const {nonce} = await this.http.requestJson(
       {method: 'POST', url: '/auth/nonce'},
-      z.object({nonce: z.string()}),
+      v.object({nonce: v.string()}),
     );
     return nonce;
   }

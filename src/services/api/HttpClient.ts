@@ -6,18 +6,21 @@ import {
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
-import * as z from 'zod';
+import * as v from 'valibot';
 import type {Scheduler} from '../Scheduler';
 import {recordSchema} from '../schemas';
 import {ApiError} from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-const errorBodySchema = z.object({
-  code: z.string(),
-  fieldErrors: z.record(z.string(), z.string()).nullish(),
-  record: recordSchema.nullish(),
-});
+const errorBodySchema = v.fallback(
+  v.object({
+    code: v.string(),
+    fieldErrors: v.nullish(v.record(v.string(), v.string())),
+    record: v.nullish(recordSchema),
+  }),
+  {code: 'unexpected_response'},
+);
 
 export interface HttpRequest {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -28,14 +31,14 @@ export interface HttpRequest {
 }
 
 function createApiError({status, headers, data}: AxiosResponse): ApiError {
-  const body = errorBodySchema.safeParse(data).data;
+  const body = v.parse(errorBodySchema, data);
   const retryAfterSeconds = Number(
     AxiosHeaders.from(headers as AxiosHeaders).get('Retry-After'),
   );
-  return new ApiError(body?.code ?? 'unexpected_response', {
+  return new ApiError(body.code, {
     status,
-    fieldErrors: body?.fieldErrors ?? undefined,
-    record: body?.record ?? undefined,
+    fieldErrors: body.fieldErrors ?? undefined,
+    record: body.record ?? undefined,
     retryAfterSeconds: retryAfterSeconds > 0 ? retryAfterSeconds : undefined,
   });
 }
@@ -55,14 +58,14 @@ export class HttpClient {
 
   async requestJson<Body>(
     request: HttpRequest,
-    schema: z.ZodType<Body>,
+    schema: v.GenericSchema<unknown, Body>,
   ): Promise<Body> {
     const response = await this.send(request);
-    const result = schema.safeParse(response.data);
+    const result = v.safeParse(schema, response.data);
     if (response.status >= 300 || !result.success) {
       throw createApiError(response);
     }
-    return result.data;
+    return result.output;
   }
 
   /** Accepts 204 alone, because a captive portal answers every request with 200. */

@@ -1,22 +1,24 @@
 import {Mutex} from 'async-mutex';
-import * as z from 'zod';
+import * as v from 'valibot';
 import {createStore} from 'zustand/vanilla';
 import {type DocumentStorage, parseDocument} from '../storage/DocumentStorage';
 
 const DOCUMENT_NAME = 'preferences';
 
-const preferencesSchema = z.object({
-  theme: z.enum(['system', 'light', 'dark']).catch('system'),
-  language: z.enum(['system', 'en', 'ko']).catch('system'),
-  isPrimerShown: z.boolean().catch(false),
-  isNotificationPermissionAsked: z.boolean().catch(false),
+const preferencesSchema = v.object({
+  theme: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
+  language: v.fallback(v.picklist(['system', 'en', 'ko']), 'system'),
+  isPrimerShown: v.fallback(v.boolean(), false),
+  isNotificationPermissionAsked: v.fallback(v.boolean(), false),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 /** Preferences of the device. They outlive a sign-out and are never uploaded. */
 export class PreferenceService {
-  readonly store = createStore<Preferences>(() => preferencesSchema.parse({}));
+  readonly store = createStore<Preferences>(() =>
+    v.getFallbacks(preferencesSchema),
+  );
   private readonly mutex = new Mutex();
 
   constructor(private readonly storage: DocumentStorage) {}

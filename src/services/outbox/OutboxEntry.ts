@@ -1,54 +1,57 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 import {recordSchema} from '../schemas';
 
-const failureSchema = z.object({
-  code: z.string(),
-  fieldErrors: z.record(z.string(), z.string()),
+const failureSchema = v.object({
+  code: v.string(),
+  fieldErrors: v.record(v.string(), v.string()),
   /** The server's version, on `revision_conflict`. */
-  serverRecord: recordSchema.nullable(),
+  serverRecord: v.nullable(recordSchema),
 });
 
-const recordEntrySchema = z.object({
-  sequence: z.number(),
+const recordEntrySchema = v.object({
+  sequence: v.number(),
   /** The record after the write. For a delete, the record that the user saw. */
   record: recordSchema,
-  writtenAt: z.string(),
-  failure: failureSchema.nullable(),
+  writtenAt: v.string(),
+  failure: v.nullable(failureSchema),
 });
 
-export const outboxEntrySchema = z.discriminatedUnion('kind', [
-  recordEntrySchema.extend({
-    kind: z.literal('create'),
+export const outboxEntrySchema = v.variant('kind', [
+  v.object({
+    ...recordEntrySchema.entries,
+    kind: v.literal('create'),
     /** True when an earlier create with this record ID was refused. */
-    isReplacement: z.boolean(),
+    isReplacement: v.boolean(),
   }),
-  recordEntrySchema.extend({
-    kind: z.literal('update'),
-    baseRevision: z.string(),
+  v.object({
+    ...recordEntrySchema.entries,
+    kind: v.literal('update'),
+    baseRevision: v.string(),
   }),
-  recordEntrySchema.extend({
-    kind: z.literal('delete'),
-    baseRevision: z.string(),
+  v.object({
+    ...recordEntrySchema.entries,
+    kind: v.literal('delete'),
+    baseRevision: v.string(),
   }),
-  z.object({
-    kind: z.literal('settings'),
-    sequence: z.number(),
-    changes: z.object({
-      autoLocation: z.boolean().optional(),
-      notifications: z.boolean().optional(),
-      timezone: z.string().optional(),
+  v.object({
+    kind: v.literal('settings'),
+    sequence: v.number(),
+    changes: v.object({
+      autoLocation: v.optional(v.boolean()),
+      notifications: v.optional(v.boolean()),
+      timezone: v.optional(v.string()),
     }),
   }),
-  z.object({
-    kind: z.literal('seen'),
-    sequence: z.number(),
-    achievementIds: z.array(z.string()),
+  v.object({
+    kind: v.literal('seen'),
+    sequence: v.number(),
+    achievementIds: v.array(v.string()),
   }),
 ]);
 
-export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+export type OutboxEntry = v.InferOutput<typeof outboxEntrySchema>;
 export type RecordEntry = Extract<OutboxEntry, {record: object}>;
-export type WriteFailure = z.infer<typeof failureSchema>;
+export type WriteFailure = v.InferOutput<typeof failureSchema>;
 
 /** The queued writes in ascending `sequence`. */
 export type Outbox = readonly OutboxEntry[];

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 import type {PlatformAdapters} from '../../platform/PlatformAdapters';
 import {ignoreServiceError} from '../errors';
 import {userSchema} from '../schemas';
@@ -8,13 +8,13 @@ import {guardStorage} from '../storage/StorageError';
 const SESSION_NAME = 'session';
 const ERASURE_NAME = 'erasedUserId';
 
-const storedSessionSchema = z.object({
+const storedSessionSchema = v.object({
   user: userSchema,
   /** Epoch milliseconds on the app's clock. */
-  tokenIssuedAt: z.number(),
+  tokenIssuedAt: v.number(),
 });
 
-export type StoredSession = z.infer<typeof storedSessionSchema>;
+export type StoredSession = v.InferOutput<typeof storedSessionSchema>;
 
 /** Stores the token in the keychain and its user in a document. Every method rejects with `StorageError`. */
 export class SessionStorage {
@@ -76,7 +76,7 @@ export class SessionStorage {
 
   private async finishErasure(): Promise<void> {
     const values = await this.deviceStorage.read([ERASURE_NAME]);
-    const userId = parseDocument(values.get(ERASURE_NAME), z.string());
+    const userId = parseDocument(values.get(ERASURE_NAME), v.string());
     if (userId) {
       const accountStorage = this.getAccountStorage(userId);
       await accountStorage.remove(await accountStorage.listNames());

@@ -1,5 +1,5 @@
 import chunk from 'lodash-es/chunk';
-import type * as z from 'zod';
+import * as v from 'valibot';
 import type {KeyValueStorage} from '../../platform/storage/KeyValueStorage';
 import {ignoreServiceError} from '../errors';
 import {guardStorage} from './StorageError';
@@ -18,7 +18,7 @@ export type StoredValues = ReadonlyMap<string, string>;
 /** Returns the document in `value`, or undefined when it is absent, invalid or of another format version. */
 export function parseDocument<Document>(
   value: string | undefined,
-  schema: z.ZodType<Document>,
+  schema: v.GenericSchema<unknown, Document>,
 ): Document | undefined {
   if (value === undefined) {
     return undefined;
@@ -26,7 +26,7 @@ export function parseDocument<Document>(
   try {
     const {version, data} = JSON.parse(value);
     return version === STORAGE_FORMAT_VERSION
-      ? schema.safeParse(data).data
+      ? v.parse(schema, data)
       : undefined;
   } catch {
     return undefined;
