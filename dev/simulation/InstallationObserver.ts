@@ -46,9 +46,10 @@ export class InstallationObserver {
         () =>
           `${this.name} shows ${JSON.stringify(record)}, saved as ${JSON.stringify(fields)}`,
       );
+      // Between two pages, a device can hold both the new record and a stale copy of the old one.
       this.world.checkInvariant(
         'noDuplicate',
-        !titles.has(title),
+        !titles.has(title) || this.model.isSavedAsNew(title),
         () => `${this.name} shows ${title} twice`,
       );
       titles.add(title);

@@ -1,5 +1,12 @@
 import type {RecordFields} from '../../src/domain/types';
 
+const TITLE_PREFIX = '기록';
+
+/** Returns a number that is greater for a version that was typed later. */
+export function getTitleNumber(title: string): number {
+  return Number(title.slice(TITLE_PREFIX.length));
+}
+
 /** One decision of the user about one record. Titles are unique, so a title identifies a version. */
 export interface Choice {
   /** A device between two sign-outs. */
@@ -13,6 +20,7 @@ export interface Choice {
   /** The version on screen that the user replaces, deletes or discards. */
   releasedTitle?: string;
   isDelete?: boolean;
+  isSavedAsNew?: boolean;
 }
 
 /**
@@ -28,7 +36,7 @@ export class Model {
 
   createTitle(): string {
     this.titleCount += 1;
-    return `기록${this.titleCount}`;
+    return TITLE_PREFIX + this.titleCount;
   }
 
   /** Returns the fields of `title`, unless the user never saved it or was told that the save failed. */
@@ -65,6 +73,12 @@ export class Model {
     return [...lastChoices.values()]
       .filter(({isDelete, outcome}) => isDelete && outcome === 'stored')
       .flatMap(({recordId}) => recordId ?? []);
+  }
+
+  isSavedAsNew(title: string): boolean {
+    return this.listPossibleChoices().some(
+      choice => choice.isSavedAsNew && choice.savedFields?.title === title,
+    );
   }
 
   hasOtherWriter(recordId: string, installation: string): boolean {

@@ -11,6 +11,7 @@ const maxFaultRates = {
   lateRequest: 0.05,
   errorStatus: 0.1,
   errorAfterCommit: 0.05,
+  invalidCursor: 0.05,
   storageError: 0.06,
   killAtWrite: 0.03,
 };

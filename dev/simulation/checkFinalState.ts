@@ -81,10 +81,16 @@ function checkDevice(device: Device, serverSnapshot: Snapshot): void {
 }
 
 function checkRecords(world: World, model: Model, {records}: Snapshot): void {
+  const titles = records.map(({title}) => title);
+  world.checkInvariant(
+    'noDuplicate',
+    new Set(titles).size === titles.length,
+    () => `The titles are ${titles}`,
+  );
   for (const title of model.listRequiredTitles()) {
     world.checkInvariant(
       'noLoss',
-      records.some(record => record.title === title),
+      titles.includes(title),
       () => `${title} was saved and never released, but is gone`,
     );
   }

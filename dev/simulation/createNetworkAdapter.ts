@@ -14,6 +14,8 @@ import {
 } from '../memoryServer/httpMessages';
 import type {FaultName, World} from './World';
 
+const MAX_OUTAGE_MS = 90_000;
+
 const requestFaults = [
   'lostRequest',
   'lostResponse',
@@ -40,6 +42,10 @@ export interface Connection extends Scheduler {
   isOnline(): boolean;
 }
 
+function isRecordPull({method, url}: InternalAxiosRequestConfig): boolean {
+  return method === 'get' && url === '/records';
+}
+
 function describeRequest(config: InternalAxiosRequestConfig): string {
   const {method, path, body} = toHttpRequest(config);
   const {title = ''} = (body ?? {}) as {title?: string};
@@ -52,6 +58,8 @@ export function createNetworkAdapter(
   connection: Connection,
 ): AxiosAdapter {
   const {queue, random, server} = world;
+  const pageSize = random.pickElement([2, 5, 1000]);
+  let outageEndsAtMs = 0;
   const getLatencyMs = (): number =>
     random.getInteger(10, random.getBoolean(0.9) ? 150 : 3000);
 
@@ -59,8 +67,16 @@ export function createNetworkAdapter(
     config: InternalAxiosRequestConfig,
   ): Promise<AxiosResponse> {
     await server.setTime(world.getEpochMs());
+    // The app's own page size would fit every account of a run in one page.
+    const params = isRecordPull(config)
+      ? {...config.params, limit: pageSize}
+      : config.params;
     // A request that has left the device is handled even if the device has aborted it.
-    const response = await server.adapter({...config, signal: undefined});
+    const response = await server.adapter({
+      ...config,
+      params,
+      signal: undefined,
+    });
     const description = `${describeRequest(config)} -> ${response.status}`;
     world.logEvent(connection.deviceName, 'request', description);
     world.checkInvariant(
@@ -94,6 +110,18 @@ export function createNetworkAdapter(
       if (!connection.isOnline()) {
         return fail();
       }
+      if (queue.elapsedMs < outageEndsAtMs) {
+        return dropConnection();
+      }
+      if (isRecordPull(config) && world.drawFault('invalidCursor')) {
+        world.logEvent(connection.deviceName, 'invalidCursor');
+        return respond(
+          toAxiosResponse(config, {
+            status: 410,
+            body: {code: 'cursor_invalid'},
+          }),
+        );
+      }
       const fault = requestFaults.find(name => world.drawFault(name));
       if (fault) {
         world.logEvent(connection.deviceName, fault, describeRequest(config));
@@ -114,6 +142,11 @@ export function createNetworkAdapter(
       queue.schedule(async () => {
         const response = await deliverRequest(config);
         if (fault === 'lostResponse') {
+          // An outage gives other devices time to change the record before the replay.
+          if (config.url?.startsWith('/records') && config.method !== 'get') {
+            outageEndsAtMs =
+              queue.elapsedMs + random.getInteger(0, MAX_OUTAGE_MS);
+          }
           dropConnection();
         } else {
           respond(

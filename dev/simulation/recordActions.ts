@@ -1,3 +1,4 @@
+import sortBy from 'lodash-es/sortBy';
 import {addCalendarDays} from '../../src/domain/dates';
 import type {LifeRecord, RecordFields} from '../../src/domain/types';
 import type {Account} from '../../src/services/account/Account';
@@ -6,7 +7,7 @@ import type {
   SyncQueueItem,
 } from '../../src/services/outbox/syncQueueItems';
 import type {Device} from './Device';
-import type {Choice} from './Model';
+import {type Choice, getTitleNumber} from './Model';
 
 type Resolution = 'retry' | 'edit' | 'discard' | 'keepMine' | 'saveAsNew';
 
@@ -73,12 +74,14 @@ function deleteRecord(
   );
 }
 
-/** Opens one of the newest records, so that devices often choose the same one. The form may stay open while sync continues. */
+/** Opens one of the latest versions, so that devices often choose the same one. The form may stay open while sync continues. */
 export function openRecordForm(device: Device, account: Account): void {
   const {random} = device.world;
   const {records} = account.data.state;
   if (records.length > 0) {
-    device.openRecord = random.pickElement(records.slice(0, 4));
+    device.openRecord = random.pickElement(
+      sortBy(records, ({title}) => getTitleNumber(title)).slice(-3),
+    );
     device.logEvent('openForm', device.openRecord.title);
     if (random.getBoolean(0.6)) {
       submitRecordForm(device, account, device.openRecord);
@@ -140,7 +143,10 @@ export function resolveFailedItem(device: Device, account: Account): void {
       [{recordId, savedFields, isDelete, releasedTitle}],
     );
   } else if (resolution === 'saveAsNew') {
-    device.runAction(() => records.saveAsNew(item), [{recordId, savedFields}]);
+    device.runAction(
+      () => records.saveAsNew(item),
+      [{recordId, savedFields, isSavedAsNew: true}],
+    );
   } else {
     device.runAction(
       () => records.retry(item),
