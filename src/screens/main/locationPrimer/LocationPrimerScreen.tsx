@@ -51,7 +51,7 @@ export function LocationPrimerScreen(): ReactElement {
           />
         </>
       }>
-      <ScrollContent tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollContent contentContainerStyle={styles.content}>
         <SceneIntro
           scene="sceneLocation"
           title={t('regions.primer.title')}

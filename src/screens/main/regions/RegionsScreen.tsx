@@ -1,6 +1,33 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Screen} from '../../../components/Screen';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {useAccountState} from '../../../context/useAccount';
+import type {AccountState} from '../../../services/account/accountState';
+import {FirstLoadState} from '../book/FirstLoadState';
+import {ProvinceList} from './ProvinceList';
+
+/** The visits are pulled after the book, and an account with a region unlock has at least one. */
+function areVisitsLoaded({book, visits}: AccountState): boolean {
+  return (
+    visits.length > 0 ||
+    (book !== null &&
+      book.unlocks.every(({triggerType}) => triggerType !== 'region'))
+  );
+}
 
 export function RegionsScreen(): ReactElement {
-  return <View />;
+  const {t} = useTranslation();
+  const isLoaded = useAccountState(areVisitsLoaded);
+  return (
+    <Screen isTab header={{title: t('common.tabs.regions')}}>
+      {isLoaded ? (
+        <ProvinceList />
+      ) : (
+        <ScrollContent>
+          <FirstLoadState />
+        </ScrollContent>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Icon, type IconName} from '../../../components/Icon';
+import {spacing} from '../../../theme/metrics';
+
+interface StatusLineProps {
+  icon: IconName;
+  text: string;
+}
+
+/** A caption under the check button. It is never announced. */
+export function StatusLine({icon, text}: StatusLineProps): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} color="textSecondary" size={12} />
+      <AppText variant="caption" color="textSecondary" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  text: {flexShrink: 1},
+});

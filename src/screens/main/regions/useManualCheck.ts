@@ -1,0 +1,72 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
+import {useAccount, useAccountState} from '../../../context/useAccount';
+import {
+  useCooldownSeconds,
+  useRegionCheck,
+} from '../../../context/useRegionCheck';
+import {useToday} from '../../../context/useToday';
+import type {LocalDate} from '../../../domain/types';
+import {useFormatter} from '../../../i18n/useFormatter';
+import type {LocationPermission} from '../../../platform/location/LocationProvider';
+import type {RegionCheckVerdict} from '../../../services/regions/RegionCheckOutcome';
+import {useAsyncAction} from '../../auth/useAsyncAction';
+import {describeOutcome} from './describeOutcome';
+
+export interface ManualCheck {
+  permission: LocationPermission | null;
+  isLocating: boolean;
+  cooldownSeconds: number;
+  /** The result that this panel shows, or null. */
+  verdict: RegionCheckVerdict | null;
+  startCheck: () => void;
+}
+
+/** A result belongs to the panel that asked for it, until its screen loses the focus or the date changes. */
+export function useManualCheck(): ManualCheck {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const {regions} = useAccount();
+  const {permission, activeSource, lastOutcome} = useRegionCheck();
+  const cooldownSeconds = useCooldownSeconds();
+  const isDeferred = useAccountState(state => state.isRegionCheckDeferred);
+  const {activeName, runAction} = useAsyncAction<'check'>();
+  const [requestedOn, setRequestedOn] = useState<LocalDate | null>(null);
+  useFocusEffect(useCallback(() => () => setRequestedOn(null), []));
+
+  async function checkAndAnnounce(): Promise<void> {
+    const outcome = await regions.checkNow();
+    setRequestedOn(today);
+    // The celebration announces a new district.
+    if (outcome.status !== 'new') {
+      const {title, message} = describeOutcome(t, formatter, outcome);
+      AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+    }
+  }
+
+  function selectVerdict(): RegionCheckVerdict | null {
+    const outcome = requestedOn === today ? lastOutcome : null;
+    if (permission !== 'granted') {
+      const isDenied = permission === 'blocked' || outcome?.status === 'denied';
+      return isDenied ? {status: 'denied'} : null;
+    }
+    if (isDeferred) {
+      return {status: 'deferred'};
+    }
+    const isObsolete =
+      outcome?.status === 'denied' ||
+      (outcome?.status === 'rateLimited' && cooldownSeconds === 0);
+    return isObsolete ? null : outcome;
+  }
+
+  return {
+    permission,
+    isLocating: activeName !== null || activeSource === 'manual',
+    cooldownSeconds,
+    verdict: selectVerdict(),
+    startCheck: () => void runAction('check', checkAndAnnounce),
+  };
+}
