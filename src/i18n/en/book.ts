@@ -2,6 +2,7 @@ export const book = {
   addRecord: 'Log a record',
   streak: 'Current streak: {{days}}',
   unlockedCount: '{{current}} of {{target}} unlocked',
+  lockedCount: '{{lockedCount}} to discover',
   closest: 'Closest next',
   complete: 'Book complete!',
   categories: 'Categories',
@@ -17,11 +18,12 @@ export const book = {
     provisional: 'waiting to sync',
   },
   invitation: {
-    title: 'What have you already done?',
-    message: 'Past milestones count too. Log one and watch its slot open.',
-    qualification_1: 'Earned a qualification',
-    learning_graduation: 'Finished school',
-    travel_abroad: 'Travelled abroad',
+    title: 'Your story so far',
+    message:
+      'Start with what you have already achieved. Milestones from years ago count too.',
+    qualification_1: 'Got qualified',
+    learning_graduation: 'Graduated',
+    travel_abroad: 'Went abroad',
     other: 'Log something else',
   },
   firstLoad: {

@@ -4,6 +4,7 @@ export const book: typeof english = {
   addRecord: '기록하기',
   streak: '연속 기록 {{days}}',
   unlockedCount: '{{target}}개 중 {{current}}개 달성',
+  lockedCount: '남은 업적 {{lockedCount}}개',
   closest: '다음 목표',
   complete: '도감 완성!',
   categories: '카테고리',
@@ -21,9 +22,9 @@ export const book: typeof english = {
   invitation: {
     title: '이미 해낸 일부터 채워 봐요',
     message: '예전에 이룬 일도 기록하면 바로 도감이 열려요.',
-    qualification_1: '자격증을 땄어요',
-    learning_graduation: '학교를 졸업했어요',
-    travel_abroad: '해외에 다녀왔어요',
+    qualification_1: '자격증 취득',
+    learning_graduation: '학교 졸업',
+    travel_abroad: '해외여행',
     other: '다른 일 기록하기',
   },
   firstLoad: {

@@ -19,7 +19,7 @@ import {getSlotState} from './slotState';
 const GRID_INSET = 42;
 /** Column widths at the default text size, below which the longest title word would break. */
 const MIN_COLUMN_WIDTH = 92;
-const MIN_BOLD_TITLE_COLUMN_WIDTH = 110;
+const MIN_BOLD_TITLE_COLUMN_WIDTH = 104;
 
 interface CategoryCardProps {
   categoryId: CategoryId;
@@ -91,13 +91,12 @@ const styles = StyleSheet.create({
   card: {
     marginHorizontal: spacing.md,
     marginBottom: spacing.md,
-    paddingHorizontal: spacing.md,
   },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: spacing.md,
-    marginHorizontal: -3,
+    marginHorizontal: -5,
   },
   cell: {paddingHorizontal: 3},
 });

@@ -63,7 +63,7 @@ export function InvitationCard(): ReactElement {
 const styles = StyleSheet.create({
   card: {gap: spacing.sm},
   row: {flexDirection: 'row', gap: 6},
-  suggestion: {flexGrow: 1, flexShrink: 1},
+  suggestion: {flex: 1},
   suggestionFace: {
     flexDirection: 'column',
     justifyContent: 'flex-start',

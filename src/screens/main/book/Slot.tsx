@@ -15,7 +15,7 @@ import type {SlotState} from './slotState';
 
 interface SlotProps extends SlotState {
   achievement: Achievement;
-  /** Sets the title in the regular weight, whose longest word fits a narrow column. */
+  /** Sets the title in the system font, whose longest word fits a narrow column. */
   isNarrow: boolean;
   onOpen: (achievementId: string) => void;
 }
@@ -46,7 +46,6 @@ export const Slot = memo(function Slot({
   ]
     .filter(Boolean)
     .join(', ');
-  const titleVariant = isNarrow ? 'tag' : 'label';
 
   return (
     <FlatPressable
@@ -81,9 +80,10 @@ export const Slot = memo(function Slot({
         )}
       </View>
       <AppText
-        variant={isLocked ? 'small' : titleVariant}
+        variant={isLocked || isNarrow ? 'small' : 'label'}
         color={isLocked ? 'textSecondary' : 'text'}
-        isCentered>
+        isCentered
+        style={!isLocked && isNarrow && styles.narrowTitle}>
         {caption}
       </AppText>
       {hasProgress && progress.current > 0 && (
@@ -97,6 +97,7 @@ export const Slot = memo(function Slot({
 
 const useStyles = makeStyles(({colors}) => ({
   slot: {gap: spacing.xs},
+  narrowTitle: {fontWeight: '600', marginHorizontal: -2},
   frame: {height: 100, padding: 0},
   bar: {position: 'absolute', left: 10, right: 10, bottom: 8},
   recentMark: {

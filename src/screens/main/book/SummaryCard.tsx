@@ -45,6 +45,13 @@ export function SummaryCard({book}: {book: Book}): ReactElement {
           </AppText>
         </View>
         {closest && <ClosestEntry {...closest} />}
+        {!closest && !isComplete && (
+          <AppText variant="label" color="textSecondary">
+            {t('book.lockedCount', {
+              lockedCount: counts.target - counts.current,
+            })}
+          </AppText>
+        )}
         {isComplete && <Tag tone="success" label={t('book.complete')} />}
       </View>
       <ProgressBar {...counts} color={isComplete ? 'success' : 'accent'} />

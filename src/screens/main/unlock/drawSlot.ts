@@ -1,8 +1,6 @@
 import {badgePixels, palette} from '../../../assets/generated/badgePixels';
 import type {Achievement} from '../../../domain/catalog';
-import {lightPalette,
-  overlayPalette,
-} from '../../../theme/palette';
+import {lightPalette, overlayPalette} from '../../../theme/palette';
 import {type PixelBuffer, STAGE_CENTER} from './PixelBuffer';
 import {getIntervalProgress, type UnlockFrame} from './unlockTimeline';
 
