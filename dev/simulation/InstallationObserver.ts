@@ -83,7 +83,10 @@ export class InstallationObserver {
   private checkConflicts({syncQueue}: AccountState): void {
     for (const item of syncQueue) {
       const {status, record} = item;
-      if (status !== 'pending' && status !== 'refused') {
+      // A late copy of a refused write is accepted once its date is no longer in the future.
+      const isLateWrite =
+        'theirs' in item && this.world.lateTitles.has(item.theirs.title);
+      if (status !== 'pending' && status !== 'refused' && !isLateWrite) {
         const isOwnVersion =
           item.status === 'editConflict' && item.theirs.title === record.title;
         this.world.checkInvariant(

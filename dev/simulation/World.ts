@@ -46,6 +46,8 @@ export class World {
   violation: Violation | null = null;
   /** Time that passed on the wall clock only, as while phones are suspended. */
   skippedMs = 0;
+  /** The titles that the server accepted in a request that the app had already abandoned. */
+  readonly lateTitles = new Set<string>();
   private readonly faultRates = new Map<string, number>();
 
   constructor(

@@ -46,10 +46,13 @@ function isRecordPull({method, url}: InternalAxiosRequestConfig): boolean {
   return method === 'get' && url === '/records';
 }
 
+function getTitle({data}: InternalAxiosRequestConfig): string {
+  return JSON.parse(data ?? '{}').title ?? '';
+}
+
 function describeRequest(config: InternalAxiosRequestConfig): string {
-  const {method, path, body} = toHttpRequest(config);
-  const {title = ''} = (body ?? {}) as {title?: string};
-  return `${method} ${path} ${title}`.trimEnd();
+  const {method, path} = toHttpRequest(config);
+  return `${method} ${path} ${getTitle(config)}`.trimEnd();
 }
 
 /** Returns an adapter whose requests and responses travel as events, with latency and faults. */
@@ -141,6 +144,9 @@ export function createNetworkAdapter(
       // Scheduled on the world's queue, so that it arrives even if the app is killed meanwhile.
       queue.schedule(async () => {
         const response = await deliverRequest(config);
+        if (fault === 'lateRequest' && response.status < 300) {
+          world.lateTitles.add(getTitle(config));
+        }
         if (fault === 'lostResponse') {
           // An outage gives other devices time to change the record before the replay.
           if (config.url?.startsWith('/records') && config.method !== 'get') {
