@@ -1,7 +1,14 @@
 import type {Locator} from '@playwright/test';
 import type {TFunction} from 'i18next';
 import escapeRegExp from 'lodash-es/escapeRegExp';
-import type {Phone} from './Phone';
+import {addCalendarDays, toLocalDate} from '../../src/domain/dates';
+import {FakeClock} from '../../dev/fakes/FakeClock';
+import type {LaunchOptions, Phone} from './Phone';
+import {
+  fillRecordForm,
+  saveRecord,
+  type RecordInput,
+} from './recordFormActions';
 
 /** The row of the record titled `title`. Its accessible name goes on with the details and the marks. */
 export function getRecordRow(phone: Phone, title: string): Locator {
@@ -31,7 +38,7 @@ export async function deleteRecordFromList(
 
 /** Swipes with touch events, because releasing a mouse over the row would also click it. */
 export async function swipeRowLeft(phone: Phone, title: string): Promise<void> {
-  const row = getRecordRow(phone, title);
+  const row = getRecordRow(phone, title).first();
   await row.waitFor();
   const {x, y, width, height} = (await row.boundingBox())!;
   const session = await phone.page.context().newCDPSession(phone.page);
@@ -70,4 +77,31 @@ export async function openFailureNotice(
   count = 1,
 ): Promise<void> {
   await phone.getText(t('records.failure.title', {count})).click();
+}
+
+/** Returns the date `dayCount` days before today in Seoul. */
+export function getPastDate(dayCount: number): string {
+  return addCalendarDays(toLocalDate(new FakeClock().getNow()), -dayCount);
+}
+
+/** Launches the app on the Records tab and waits for the row titled `title`. */
+export async function launchOnRecord(
+  phone: Phone,
+  credentials: LaunchOptions['credentials'],
+  title: string,
+): Promise<void> {
+  await phone.launch({credentials});
+  await phone.openTab('records');
+  await getRecordRow(phone, title).first().waitFor();
+}
+
+export async function editRecordFromList(
+  phone: Phone,
+  t: TFunction,
+  title: string,
+  changes: RecordInput,
+): Promise<void> {
+  await getRecordRow(phone, title).click();
+  await fillRecordForm(phone, t, changes);
+  await saveRecord(phone, t);
 }

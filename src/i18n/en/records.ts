@@ -3,7 +3,7 @@ export const records = {
   addOnDate: 'New record on {{date}}',
   views: {label: 'View', list: 'List', calendar: 'Calendar'},
   syncState: {pending: 'Pending', failed: 'Not synced'},
-  unlocked: 'Unlocked {{title}}',
+  unlocked: 'Unlocked: {{title}}',
   empty: {
     message: 'No records yet — log your first one.',
     action: 'Log a record',
@@ -44,7 +44,6 @@ export const records = {
   },
   search: {
     open: 'Search records',
-    close: 'Close search',
     label: 'Search',
     placeholder: 'Title, note or qualification',
     clear: 'Clear search',

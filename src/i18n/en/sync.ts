@@ -23,7 +23,7 @@ export const sync = {
       "Part of this phone's storage is damaged, so it can't be sent. Check your latest records and log again anything that is missing.",
   },
   sections: {failed: 'Your decision', pending: 'In the queue'},
-  action: {create: 'New', update: 'Edited', delete: 'Deleted'},
+  action: {create: 'New record', update: 'Edited', delete: 'Deleted'},
   editRecord: 'Edit {{title}}',
   fields: {
     title: 'Title',

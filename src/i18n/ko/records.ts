@@ -46,7 +46,6 @@ export const records: typeof english = {
   },
   search: {
     open: '기록 검색',
-    close: '검색 닫기',
     label: '검색',
     placeholder: '제목, 메모, 자격증 이름',
     clear: '검색어 지우기',

@@ -16,6 +16,7 @@ import {useTriggeredAchievements} from './useTriggeredAchievements';
 
 interface RecordRowProps extends SegmentPosition {
   record: LocalRecord;
+  /** Undefined under the calendar, where the section title is the date. */
   dateText: string | undefined;
   actions: RecordActions;
   swipeGroup: SwipeGroup;
@@ -93,7 +94,10 @@ export const RecordRow = memo(function RecordRow({
             onPress={openRecord}
             onLongPress={openMenu}
             style={styles.summary}>
-            <RecordSummary record={record} details={details}>
+            <RecordSummary
+              record={record}
+              details={details}
+              hasCategoryMark={dateText === undefined}>
               <RecordMarks syncState={syncState} achievements={achievements} />
             </RecordSummary>
           </FlatPressable>

@@ -3,10 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {CategoryBadge} from '../../../components/CategoryBadge';
 import type {RecordFields} from '../../../domain/types';
+import {useColors} from '../../../theme/themes';
 
 interface RecordSummaryProps {
   record: RecordFields;
   details: string;
+  /** Shows the colour that marks the record's category on the calendar. */
+  hasCategoryMark?: boolean;
   /** Marks, shown under the text. */
   children?: ReactNode;
 }
@@ -15,8 +18,10 @@ interface RecordSummaryProps {
 export function RecordSummary({
   record: {categoryId, title, note},
   details,
+  hasCategoryMark = false,
   children,
 }: RecordSummaryProps): ReactElement {
+  const colors = useColors();
   return (
     <View style={styles.row}>
       <CategoryBadge categoryId={categoryId} size={48} />
@@ -24,9 +29,20 @@ export function RecordSummary({
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-          {details}
-        </AppText>
+        <View style={styles.detailRow}>
+          {hasCategoryMark && (
+            <View
+              style={[styles.mark, {backgroundColor: colors[categoryId]}]}
+            />
+          )}
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            style={styles.details}>
+            {details}
+          </AppText>
+        </View>
         {note !== null && (
           <AppText variant="caption" numberOfLines={1}>
             {note}
@@ -41,4 +57,7 @@ export function RecordSummary({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 10},
   textColumn: {flex: 1, gap: 1},
+  detailRow: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  mark: {width: 8, height: 8},
+  details: {flex: 1},
 });

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
+import {TextButton} from '../../../components/TextButton';
 import {CalendarView} from './CalendarView';
 import {DownloadNotice} from './DownloadNotice';
 import {FailureNotice} from './FailureNotice';
@@ -16,13 +17,18 @@ export function RecordsScreen(): ReactElement {
     useRecordsScreen();
   const SelectedView = view === 'list' ? ListView : CalendarView;
 
-  const accessory = (
+  const accessory = isSearching ? (
+    <TextButton
+      label={t('common.close')}
+      onPress={() => setIsSearching(false)}
+    />
+  ) : (
     <>
-      {!isSearching && <ViewSwitch value={view} onChange={setView} />}
+      <ViewSwitch value={view} onChange={setView} />
       <IconButton
-        icon={isSearching ? 'close' : 'search'}
-        label={t(isSearching ? 'records.search.close' : 'records.search.open')}
-        onPress={() => setIsSearching(!isSearching)}
+        icon="search"
+        label={t('records.search.open')}
+        onPress={() => setIsSearching(true)}
       />
     </>
   );

@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SwipeRow} from 'react-native-swipe-list-view';
 import {AppText} from '../../../components/AppText';
 import {FlatPressable} from '../../../components/FlatPressable';
@@ -100,7 +100,17 @@ export function SwipeActions({
             </FlatPressable>
           ))}
       </View>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        {children}
+        {/* A tap on an open row closes it instead of reaching the row's own controls. */}
+        {isRevealed && (
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => group.setOpenRow(null)}
+          />
+        )}
+      </View>
     </SwipeRow>
   );
 }

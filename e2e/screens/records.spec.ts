@@ -1,0 +1,106 @@
+import {fillAccount} from '../../dev/sampleData/createSampleAccounts';
+import {addRemoteRecords} from '../../dev/sampleData/remoteWrites';
+import {
+  getPastDate,
+  launchOnRecord,
+  openCalendar,
+  openRecordMenu,
+  openSearch,
+  swipeRowLeft,
+} from '../support/recordsActions';
+import {expect, test} from '../support/test';
+
+test.use({hasTouch: true});
+
+test('records before and after the first download', async ({
+  account,
+  captureScreen,
+  credentials,
+  page,
+  phone,
+  t,
+}) => {
+  await account.getBook();
+  await phone.launch({credentials, deviceState: {isOnline: false}});
+  await phone.openTab('records');
+  await expect(
+    phone.getText(t('records.download.pausedMessage')),
+  ).toBeVisible();
+  await captureScreen('records-never-loaded');
+
+  await phone.setDeviceState({isOnline: true});
+  await expect(phone.getText(t('records.empty.message'))).toBeVisible();
+  await captureScreen('records-empty');
+
+  await openCalendar(phone, t);
+  await expect(page.getByText(t('records.calendar.emptyToday'))).toBeVisible();
+  await captureScreen('records-calendar-empty');
+});
+
+test('records during the first download', async ({
+  account,
+  captureScreen,
+  credentials,
+  page,
+  phone,
+  t,
+}) => {
+  await addRemoteRecords(account, [{title: 'A'}, {title: 'B'}, {title: 'C'}]);
+  // Pages of one record, of which only the first gets a response.
+  await page.route(/\/records\?/, route => {
+    const url = new URL(route.request().url());
+    url.searchParams.set('limit', '1');
+    return url.searchParams.has('cursor')
+      ? undefined
+      : route.continue({url: url.href});
+  });
+  await phone.launch({credentials});
+  await phone.openTab('records');
+  await expect(phone.getText(t('records.download.title'))).toBeVisible();
+  await captureScreen('records-downloading');
+});
+
+test('records of a filled account', async ({
+  account,
+  captureScreen,
+  credentials,
+  language,
+  phone,
+  server,
+  t,
+}) => {
+  const title = language === 'ko' ? '한강 달리기' : 'Han River run';
+  await fillAccount(server.url, account, {
+    recordCount: 40,
+    language,
+    getVisits: () => [],
+  });
+  await addRemoteRecords(account, [
+    {title, categoryId: 'exercise', distanceKm: 42.195, date: getPastDate(0)},
+  ]);
+  await launchOnRecord(phone, credentials, title);
+  await captureScreen('records-list');
+
+  await swipeRowLeft(phone, title);
+  await expect(phone.getButton(t('common.delete'))).toBeVisible();
+  await captureScreen('records-swiped');
+
+  await phone.getButton(t('common.delete')).click();
+  await captureScreen('records-delete');
+  await phone.getButton(t('common.cancel')).click();
+
+  await openRecordMenu(phone, t, title);
+  await captureScreen('records-menu');
+  await phone.getButton(t('common.close')).click();
+
+  await openCalendar(phone, t);
+  await captureScreen('records-calendar');
+
+  const searchBox = await openSearch(phone, t);
+  await searchBox.fill(language === 'ko' ? '달리' : 'run');
+  await captureScreen('records-search');
+
+  await searchBox.fill('zzz');
+  await expect(phone.getText(t('records.search.noResults'))).toBeVisible();
+  await captureScreen('records-search-empty');
+});
