@@ -9,19 +9,19 @@ from tests.support.routes import PRIVATE_ROUTES, call_private_route
 # Each count includes the session check. A write that unlocks anything has one more.
 EXPECTED_STATEMENT_COUNTS = {
     "GET /records": 2,
-    "POST /records": 5,
-    "PUT /records/{id}": 6,
-    "DELETE /records/{id}": 4,
+    "POST /records": 3,
+    "PUT /records/{id}": 4,
+    "DELETE /records/{id}": 3,
     "GET /book": 3,
-    "POST /unlocks/seen": 3,
-    "POST /regions/check": 8,
+    "POST /unlocks/seen": 2,
+    "POST /regions/check": 6,
     "GET /regions": 2,
     "GET /settings": 2,
     "PUT /settings": 2,
     "PUT /account/password": 6,
     "POST /account/recovery-code": 5,
     "DELETE /account": 2,
-    "POST /auth/refresh": 4,
+    "POST /auth/refresh": 3,
     "POST /auth/signout": 2,
 }
 

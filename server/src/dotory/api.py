@@ -36,6 +36,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         lifespan=lifespan,
         openapi_url=None,
         redirect_slashes=False,
+        # OpenTelemetry would export paths and exception messages, which can hold personal data.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
     for router in ROUTERS:

@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -45,6 +46,8 @@ def create_app(
 
 
 def serve_app(app: FastAPI, config: Config) -> None:
+    # Start-up objects live as long as the process; scanning them makes full collections slow.
+    gc.freeze()
     # Uvicorn's access log holds client addresses, and its proxy handling trusts loopback.
     uvicorn.run(
         app,

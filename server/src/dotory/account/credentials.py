@@ -19,7 +19,7 @@ async def verify_current_password(resources: Resources, session: SessionKey, pas
     """Check the session and `password`, and return the hash that `password` matched."""
     limits = resources.throttler.build_session_limits(session.session_id)
     async with open_transaction(resources.engine) as connection:
-        await load_user_context(connection, session, resources.clock())
+        await load_user_context(connection, session, resources.clock(), is_write=False)
         password_hash = await connection.scalar(
             select(UserRow.password_hash).where(UserRow.id == session.user_id)
         )

@@ -1,18 +1,18 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import RowMapping, bindparam, delete, select, update
+from sqlalchemy import RowMapping, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dotory.account.models import UserRow
 from dotory.account.schemas import Settings, SettingsUpdate
-from dotory.auth.context import UserContext
+from dotory.auth.context import OWNER_ID, UserContext
 from dotory.database import get_response_columns
 from dotory.errors import ApiError, ErrorCode
 from dotory.providers.revocation import schedule_revocation
 
 SETTINGS_COLUMNS = get_response_columns(UserRow, Settings)
-IS_OWNER = UserRow.id == bindparam("owner_id")
+IS_OWNER = UserRow.id == OWNER_ID
 SELECT_SETTINGS = select(*SETTINGS_COLUMNS).where(IS_OWNER)
 UPDATE_SETTINGS = update(UserRow).where(IS_OWNER).returning(*SETTINGS_COLUMNS)
 

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Select, and_, bindparam, func, insert, sel
 
 from dotory.achievements.models import UnlockRow
 from dotory.achievements.schemas import Unlock
+from dotory.auth.context import OWNER_ID
 from dotory.database import get_response_columns
 from dotory.records.models import RecordRow
 from dotory.regions.models import VisitRow
@@ -15,20 +16,17 @@ def collect_array(statement: Select[Any]) -> ColumnElement[Any]:
     return func.array(statement.scalar_subquery())
 
 
-OWNER_ID = bindparam("owner_id", type_=RecordRow.user_id.type)
 IS_OWN_RECORD = and_(RecordRow.user_id == OWNER_ID, ~RecordRow.is_deleted)
 RECORD_DATES = select(RecordRow.date).where(IS_OWN_RECORD).distinct()
 GROUP_COLUMNS = (RecordRow.category_id, RecordRow.qualification_code, RecordRow.event_types)
+RECORD_GROUP = func.row(*GROUP_COLUMNS, func.count(), func.max(RecordRow.distance_km))
 
-SELECT_UNLOCKED_IDS_PROVINCES_AND_DATES = select(
+# Everything that an evaluation reads, in one round trip.
+SELECT_ACTIVITY = select(
     collect_array(select(UnlockRow.achievement_id).where(UnlockRow.user_id == OWNER_ID)),
-    collect_array(select(VisitRow.province).where(VisitRow.user_id == OWNER_ID)),
+    collect_array(select(RECORD_GROUP).where(IS_OWN_RECORD).group_by(*GROUP_COLUMNS)),
     collect_array(RECORD_DATES.where(RecordRow.date >= bindparam("earliest_date"))),
-)
-SELECT_RECORD_GROUPS: Select[*tuple[Any, ...]] = (
-    select(*GROUP_COLUMNS, func.count(), func.max(RecordRow.distance_km))
-    .where(IS_OWN_RECORD)
-    .group_by(*GROUP_COLUMNS)
+    collect_array(select(VisitRow.province).where(VisitRow.user_id == OWNER_ID)),
 )
 SELECT_RECORD_COUNT = select(func.count()).select_from(RecordRow).where(IS_OWN_RECORD)
 SELECT_RECORD_COUNT_AND_DATES = select(

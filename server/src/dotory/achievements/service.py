@@ -1,4 +1,3 @@
-from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
@@ -9,15 +8,12 @@ from dotory.achievements.models import UnlockRow
 from dotory.achievements.rules import find_new_unlocks
 from dotory.achievements.schemas import Book, Unlock
 from dotory.achievements.streak import count_current_streak
-from dotory.achievements.summary import RecordGroup, summarize_activity
-from dotory.auth.context import UserContext, lock_user
+from dotory.achievements.summary import summarize_activity
+from dotory.auth.context import UserContext
 from dotory.catalog.service import ACHIEVEMENTS
 from dotory.clock import get_local_date
 
 CATALOG_INDEX_BY_ID = {achievement.id: index for index, achievement in enumerate(ACHIEVEMENTS)}
-RECORD_RULE_IDS = {
-    entry.id for entry in ACHIEVEMENTS if entry.rule.kind in ("recordCount", "recordDistance")
-}
 # Record dates older than the longest streak rule cannot affect an evaluation.
 STREAK_WINDOW = timedelta(
     days=max(entry.rule.min_day_count for entry in ACHIEVEMENTS if entry.rule.kind == "streak")
@@ -28,16 +24,11 @@ async def evaluate_rules(
     context: UserContext, trigger_id: UUID, written_at: datetime, today: date
 ) -> list[Unlock]:
     """Store and return the unlocks that are now due. The caller must hold the user's lock."""
-    connection, owner = context.connection, {"owner_id": context.user_id}
-    result = await connection.execute(
-        queries.SELECT_UNLOCKED_IDS_PROVINCES_AND_DATES,
-        {**owner, "earliest_date": today - STREAK_WINDOW},
+    result = await context.connection.execute(
+        queries.SELECT_ACTIVITY,
+        {"owner_id": context.user_id, "earliest_date": today - STREAK_WINDOW},
     )
-    unlocked_ids, visit_provinces, record_dates = result.one()
-    record_groups: Iterable[RecordGroup] = ()
-    if not RECORD_RULE_IDS.issubset(unlocked_ids):
-        record_groups = (await connection.execute(queries.SELECT_RECORD_GROUPS, owner)).all()
-
+    unlocked_ids, record_groups, record_dates, visit_provinces = result.one()
     summary = summarize_activity(record_groups, record_dates, visit_provinces, today)
     unlocks = [
         Unlock(
@@ -51,7 +42,7 @@ async def evaluate_rules(
     ]
     if unlocks:
         rows = [{"user_id": context.user_id, **unlock.model_dump()} for unlock in unlocks]
-        await connection.execute(queries.INSERT_UNLOCK, rows)
+        await context.connection.execute(queries.INSERT_UNLOCK, rows)
     return unlocks
 
 
@@ -74,7 +65,6 @@ async def get_book(context: UserContext) -> Book:
 
 
 async def mark_unlocks_seen(context: UserContext, achievement_ids: list[str]) -> None:
-    await lock_user(context)
     await context.connection.execute(
         update(UnlockRow)
         .where(UnlockRow.user_id == context.user_id, UnlockRow.achievement_id.in_(achievement_ids))

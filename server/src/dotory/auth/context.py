@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select, update
+from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dotory.account.models import UserRow
@@ -10,18 +10,18 @@ from dotory.auth.models import SessionRow
 from dotory.auth.tokens import SessionKey
 from dotory.errors import ApiError, ErrorCode
 
-SELECT_USER_WITH_SESSION = (
-    select(UserRow.timezone, UserRow.sync_epoch, UserRow.last_change_number, SessionRow.id)
-    .outerjoin(
-        SessionRow, and_(SessionRow.user_id == UserRow.id, SessionRow.id == bindparam("session_id"))
-    )
-    .where(UserRow.id == bindparam("owner_id"))
+OWNER_ID = bindparam("owner_id", type_=UserRow.id.type)
+HAS_SESSION = exists().where(
+    SessionRow.user_id == OWNER_ID, SessionRow.id == bindparam("session_id")
 )
-INCREMENT_CHANGE_NUMBER = (
+CONTEXT_COLUMNS = (HAS_SESSION, UserRow.timezone, UserRow.sync_epoch, UserRow.last_change_number)
+
+SELECT_USER = select(*CONTEXT_COLUMNS).where(UserRow.id == OWNER_ID)
+LOCK_USER = (
     update(UserRow)
-    .where(UserRow.id == bindparam("owner_id"))
+    .where(UserRow.id == OWNER_ID)
     .values(last_change_number=UserRow.last_change_number + 1)
-    .returning(UserRow.last_change_number)
+    .returning(*CONTEXT_COLUMNS)
 )
 
 
@@ -35,35 +35,27 @@ class UserContext:
     session_id: UUID
     timezone: str
     sync_epoch: UUID
-    last_change_number: int
+    change_number: int
 
 
 async def load_user_context(
-    connection: AsyncConnection, session: SessionKey, now: datetime
+    connection: AsyncConnection, session: SessionKey, now: datetime, *, is_write: bool
 ) -> UserContext:
-    result = await connection.execute(
-        SELECT_USER_WITH_SESSION, {"owner_id": session.user_id, "session_id": session.session_id}
-    )
-    row = result.first()
-    if row is None:
-        raise ApiError(ErrorCode.ACCOUNT_DELETED)
-    timezone, sync_epoch, last_change_number, session_id = row
-    if session_id is None:
-        raise ApiError(ErrorCode.SESSION_EXPIRED)
-    return UserContext(
-        connection, now, session.user_id, session_id, timezone, sync_epoch, last_change_number
-    )
-
-
-async def lock_user(context: UserContext) -> int:
-    """Lock the user's row until commit, and return the number of this change.
+    """Check the session. A write also locks the user's row and takes the next change number.
 
     The lock keeps concurrent writes from both missing a count threshold, and makes changes
     commit in the order of their numbers, so a pull never skips one.
     """
-    change_number = await context.connection.scalar(
-        INCREMENT_CHANGE_NUMBER, {"owner_id": context.user_id}
+    result = await connection.execute(
+        LOCK_USER if is_write else SELECT_USER,
+        {"owner_id": session.user_id, "session_id": session.session_id},
     )
-    if change_number is None:
+    row = result.first()
+    if row is None:
         raise ApiError(ErrorCode.ACCOUNT_DELETED)
-    return change_number
+    has_session, timezone, sync_epoch, change_number = row
+    if not has_session:
+        raise ApiError(ErrorCode.SESSION_EXPIRED)
+    return UserContext(
+        connection, now, session.user_id, session.session_id, timezone, sync_epoch, change_number
+    )

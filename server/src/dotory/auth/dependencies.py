@@ -27,10 +27,12 @@ async def get_session_key(request: Request, credentials: BearerCredentials) -> S
 async def open_user_context(
     request: Request, credentials: BearerCredentials
 ) -> AsyncIterator[UserContext]:
+    """Open the request's transaction. Every method but GET holds the lock on the user's row."""
     session = await get_session_key(request, credentials)
     resources = await get_resources(request)
     async with open_transaction(resources.engine) as connection:
-        yield await load_user_context(connection, session, resources.clock())
+        is_write = request.method != "GET"
+        yield await load_user_context(connection, session, resources.clock(), is_write=is_write)
 
 
 async def get_client_address(request: Request) -> str:

@@ -5,7 +5,7 @@ from sqlalchemy import delete, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dotory.account.models import UserRow
-from dotory.auth.context import UserContext, lock_user
+from dotory.auth.context import UserContext
 from dotory.auth.models import SessionRow
 from dotory.auth.schemas import AuthSession, User
 from dotory.auth.tokens import SessionKey, TokenCodec
@@ -38,7 +38,6 @@ async def start_session(
 
 
 async def refresh_session(context: UserContext, tokens: TokenCodec) -> AuthSession:
-    await lock_user(context)
     expires_at = context.now + SESSION_LIFETIME
     await context.connection.execute(
         update(SessionRow)

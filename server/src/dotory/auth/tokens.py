@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import datetime
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -17,6 +18,22 @@ class SessionKey:
     session_id: UUID
 
 
+# A device sends its requests in bursts. Expiry and revocation are still checked on each one.
+@lru_cache(maxsize=4096)
+def verify_token(token: str, key: jwt.Key) -> tuple[SessionKey, int]:
+    """Verify the signature, and return the session with the token's expiry timestamp."""
+    try:
+        claims = jwt.decode(
+            token,
+            key,
+            algorithms=[ALGORITHM],
+            options={"require": ["sub", "sid", "exp"], "verify_exp": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise ApiError(ErrorCode.SESSION_EXPIRED) from error
+    return SessionKey(UUID(claims["sub"]), UUID(claims["sid"])), claims["exp"]
+
+
 class TokenCodec:
     def __init__(self, secret: str) -> None:
         self._key = jwt.Key.load(secret, ALGORITHM)
@@ -26,16 +43,7 @@ class TokenCodec:
         return jwt.encode(claims, self._key)
 
     def decode_token(self, token: str, now: datetime) -> SessionKey:
-        try:
-            # PyJWT would compare `exp` with the system clock instead of `now`.
-            claims = jwt.decode(
-                token,
-                self._key,
-                algorithms=[ALGORITHM],
-                options={"require": ["sub", "sid", "exp"], "verify_exp": False},
-            )
-        except jwt.InvalidTokenError as error:
-            raise ApiError(ErrorCode.SESSION_EXPIRED) from error
-        if claims["exp"] <= now.timestamp():
+        session, expiry_timestamp = verify_token(token, self._key)
+        if expiry_timestamp <= now.timestamp():
             raise ApiError(ErrorCode.SESSION_EXPIRED)
-        return SessionKey(UUID(claims["sub"]), UUID(claims["sid"]))
+        return session

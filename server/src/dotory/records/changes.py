@@ -9,7 +9,7 @@ from dotory.account.models import UserRow
 from dotory.auth.context import UserContext
 from dotory.errors import ApiError, ErrorCode
 from dotory.records.queries import SELECT_CHANGES
-from dotory.records.schemas import Record, RecordPage
+from dotory.records.schemas import RecordPage
 
 CURSOR_PATTERN = re.compile(r"(?P<epoch>[0-9a-f]{32})\.(?P<change_number>[0-9]{1,18})")
 
@@ -23,7 +23,7 @@ def parse_cursor(context: UserContext, cursor: str) -> int:
     if (
         match is None
         or match["epoch"] != context.sync_epoch.hex
-        or int(match["change_number"]) > context.last_change_number
+        or int(match["change_number"]) > context.change_number
     ):
         raise ApiError(ErrorCode.CURSOR_INVALID)
     return int(match["change_number"])
@@ -44,7 +44,7 @@ async def list_changes(context: UserContext, cursor: str | None, limit: int) -> 
     rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
     page = rows[:limit]
     return RecordPage(
-        records=[Record.model_validate(row) for row in page if not row["is_deleted"]],
+        records=[row for row in page if not row["is_deleted"]],
         deleted_ids=[row["id"] for row in page if row["is_deleted"]],
         cursor=format_cursor(context, page[-1]["change_number"] if page else after_change_number),
         has_more=len(rows) > limit,

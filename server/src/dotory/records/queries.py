@@ -3,12 +3,13 @@
 from sqlalchemy import and_, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from dotory.auth.context import OWNER_ID
 from dotory.database import get_response_columns
 from dotory.records.models import RecordRow
 from dotory.records.schemas import Record
 
 RECORD_COLUMNS = get_response_columns(RecordRow, Record)
-IS_OWNED = RecordRow.user_id == bindparam("owner_id")
+IS_OWNED = RecordRow.user_id == OWNER_ID
 IS_REQUESTED = and_(IS_OWNED, RecordRow.id == bindparam("record_id"))
 
 SELECT_RECORD = select(*RECORD_COLUMNS, RecordRow.is_deleted).where(IS_REQUESTED)

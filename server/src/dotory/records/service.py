@@ -6,7 +6,7 @@ from sqlalchemy import RowMapping
 
 from dotory.achievements.queries import SELECT_RECORD_COUNT
 from dotory.achievements.service import evaluate_rules
-from dotory.auth.context import UserContext, lock_user
+from dotory.auth.context import UserContext
 from dotory.errors import ApiError, ErrorCode, InvalidFieldsError, RevisionConflictError
 from dotory.records import queries
 from dotory.records.schemas import (
@@ -25,9 +25,9 @@ def build_record_key(context: UserContext, record_id: UUID) -> dict[str, UUID]:
     return {"owner_id": context.user_id, "record_id": record_id}
 
 
-def build_column_values(body: RecordWrite, time: WriteTime, change_number: int) -> dict[str, Any]:
+def build_column_values(context: UserContext, body: RecordWrite, time: WriteTime) -> dict[str, Any]:
     fields = body.model_dump(exclude={"written_at", "base_revision"})
-    return {**fields, "updated_at": time.instant, "change_number": change_number}
+    return {**fields, "updated_at": time.instant, "change_number": context.change_number}
 
 
 def reject_future_date(record_date: date, time: WriteTime) -> None:
@@ -35,9 +35,9 @@ def reject_future_date(record_date: date, time: WriteTime) -> None:
         raise InvalidFieldsError({"date": "in_future"})
 
 
-async def enforce_record_limit(context: UserContext, change_number: int) -> None:
+async def enforce_record_limit(context: UserContext) -> None:
     # Each record takes a change number, so a lower number proves the count without a query.
-    if change_number <= MAX_RECORD_COUNT:
+    if context.change_number <= MAX_RECORD_COUNT:
         return
     result = await context.connection.execute(SELECT_RECORD_COUNT, {"owner_id": context.user_id})
     if result.scalar_one() > MAX_RECORD_COUNT:
@@ -69,8 +69,7 @@ async def complete_write(
 async def create_record(context: UserContext, body: RecordCreate) -> tuple[RecordWriteResult, bool]:
     """Return the result, and whether the record was created rather than already stored."""
     time = resolve_write_time(body.written_at, context.now, context.timezone)
-    change_number = await lock_user(context)
-    values = build_column_values(body, time, change_number)
+    values = build_column_values(context, body, time)
     result = await context.connection.execute(
         queries.INSERT_RECORD, {**values, "user_id": context.user_id, "created_at": time.instant}
     )
@@ -79,7 +78,7 @@ async def create_record(context: UserContext, body: RecordCreate) -> tuple[Recor
         return RecordWriteResult(record=await get_record(context, body.id), new_unlocks=[]), False
     # These follow the insert so that they never refuse a replay. A refusal rolls the insert back.
     reject_future_date(body.date, time)
-    await enforce_record_limit(context, change_number)
+    await enforce_record_limit(context)
     return await complete_write(context, row, time), True
 
 
@@ -87,7 +86,6 @@ async def update_record(
     context: UserContext, record_id: UUID, body: RecordUpdate
 ) -> RecordWriteResult:
     time = resolve_write_time(body.written_at, context.now, context.timezone)
-    change_number = await lock_user(context)
     stored = await get_record(context, record_id)
     if stored.revision == body.revision:
         return RecordWriteResult(record=stored, new_unlocks=[])
@@ -97,14 +95,13 @@ async def update_record(
         reject_future_date(body.date, time)
     result = await context.connection.execute(
         queries.UPDATE_RECORD,
-        {**build_record_key(context, record_id), **build_column_values(body, time, change_number)},
+        {**build_record_key(context, record_id), **build_column_values(context, body, time)},
     )
     return await complete_write(context, result.mappings().one(), time)
 
 
 async def delete_record(context: UserContext, record_id: UUID, base_revision: UUID) -> None:
     """No rule is evaluated, because removing a record cannot satisfy one."""
-    change_number = await lock_user(context)
     row = await find_record_row(context, record_id)
     if row is None or row["is_deleted"]:
         return
@@ -112,5 +109,5 @@ async def delete_record(context: UserContext, record_id: UUID, base_revision: UU
         raise RevisionConflictError(Record.model_validate(row))
     await context.connection.execute(
         queries.REPLACE_WITH_TOMBSTONE,
-        {**build_record_key(context, record_id), "change_number": change_number},
+        {**build_record_key(context, record_id), "change_number": context.change_number},
     )

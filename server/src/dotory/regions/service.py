@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from dotory.account.models import UserRow
 from dotory.achievements.service import evaluate_rules
-from dotory.auth.context import UserContext, lock_user
+from dotory.auth.context import UserContext
 from dotory.catalog.service import DISTRICT_NAMES
 from dotory.clock import get_local_date
 from dotory.database import get_response_columns
@@ -53,7 +53,6 @@ async def check_region(
     if not is_today_somewhere(body.checked_on, context.now):
         raise InvalidFieldsError({"checkedOn": "not_today"})
 
-    await lock_user(context)
     if source == "manual":
         await enforce_manual_check_interval(context)
     await save_check_time(context, body.checked_on, source)
