@@ -3,7 +3,7 @@ export const recordForm = {
   editTitle: 'Edit record',
   save: 'Save',
   saveAndAddAnother: 'Save and add another',
-  saveAsNew: 'Save as a new record',
+  saveAsNew: 'Save as new',
   logAgain: 'Log again today',
   deleteRecord: 'Delete record',
   saved: 'Record saved.',

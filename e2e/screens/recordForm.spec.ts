@@ -1,0 +1,130 @@
+import {
+  deleteOnlyRecord,
+  updateOnlyRecord,
+} from '../../dev/sampleData/remoteWrites';
+import {getBookCounter} from '../support/bookActions';
+import {
+  fillRecordForm,
+  getSelectField,
+  openNewRecord,
+  saveRecord,
+  searchPicker,
+} from '../support/recordFormActions';
+import {getRecordRow} from '../support/recordsActions';
+import {expect, test} from '../support/test';
+
+const titles = {en: 'Han River run', ko: '한강 달리기'};
+
+test.beforeEach(async ({account, credentials, language, phone, t}) => {
+  await account.uploadRecords([
+    {
+      categoryId: 'exercise',
+      title: titles[language],
+      date: '2024-10-27',
+      note: null,
+      distanceKm: 4.2,
+      qualificationCode: null,
+      eventTypes: [],
+    },
+  ]);
+  await account.markUnlocksSeen();
+  await phone.launch({credentials});
+  await expect(getBookCounter(phone, t, 2)).toBeVisible();
+});
+
+test('new record', async ({captureScreen, language, page, phone, t}) => {
+  await openNewRecord(phone, t);
+  await captureScreen('record-new');
+
+  await fillRecordForm(phone, t, {categoryId: 'everyday', distanceKm: '42,195'});
+  await phone.getButton(t('recordForm.save')).click();
+  await captureScreen('record-errors');
+
+  await fillRecordForm(phone, t, {
+    categoryId: 'exercise',
+    eventTypes: ['summit'],
+    title: titles[language],
+    distanceKm: '10.4',
+  });
+  await captureScreen('record-preview');
+
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Storage is full', 'QuotaExceededError');
+    };
+  });
+  await phone.getButton(t('recordForm.save')).click();
+  await expect(phone.getText(t('errors.storage'))).toBeVisible();
+  await captureScreen('record-storage-error');
+
+  await phone.getButton(t('common.back')).click();
+  await captureScreen('record-discard');
+});
+
+test('qualification picker', async ({captureScreen, page, phone, t}) => {
+  await openNewRecord(phone, t);
+  await fillRecordForm(phone, t, {
+    categoryId: 'qualification',
+    qualification: '정보처리기사',
+  });
+  await captureScreen('record-qualification');
+
+  await searchPicker(phone, t, '정보처리');
+  await captureScreen('qualification-results');
+
+  await phone.getButton(t('recordForm.picker.clear')).click();
+  await expect(page.getByRole('radio').nth(10)).toBeAttached();
+  await captureScreen('qualification-list');
+
+  await phone.getTextbox(t('recordForm.picker.search')).fill('TOEIC');
+  await expect(phone.getText(t('recordForm.picker.noMatch'))).toBeVisible();
+  await captureScreen('qualification-no-match');
+});
+
+test('date sheet', async ({captureScreen, phone, t}) => {
+  await openNewRecord(phone, t);
+  await getSelectField(phone, t, 'date').click();
+  await captureScreen('record-date');
+
+  await phone
+    .getButton(new RegExp(t('recordForm.calendar.chooseMonth', {month: ''})))
+    .click();
+  await captureScreen('record-date-years');
+});
+
+test('edit record', async ({account, captureScreen, language, phone, t}) => {
+  const note = {en: 'Cold, but clear.', ko: '추웠지만 하늘이 맑았다.'}[language];
+  await phone.openTab('records');
+  await getRecordRow(phone, titles[language]).click();
+  await fillRecordForm(phone, t, {note});
+  await captureScreen('record-edit');
+
+  await phone.getButton(t('recordForm.deleteRecord')).click();
+  await captureScreen('record-delete');
+  await phone.getButton(t('common.cancel')).click();
+
+  await updateOnlyRecord(account, {distanceKm: 4.5});
+  await phone.emitForeground();
+  await expect(phone.getText(t('recordForm.notice.changed'))).toBeVisible();
+  await captureScreen('record-changed-elsewhere');
+
+  await saveRecord(phone, t);
+  await getRecordRow(phone, titles[language]).click();
+  await expect(phone.getText(t('recordForm.notice.conflict'))).toBeVisible();
+  await captureScreen('record-failed');
+});
+
+test('record deleted elsewhere', async ({
+  account,
+  captureScreen,
+  language,
+  phone,
+  t,
+}) => {
+  await phone.openTab('records');
+  await getRecordRow(phone, titles[language]).click();
+  await deleteOnlyRecord(account);
+  await phone.emitForeground();
+  await expect(phone.getText(t('recordForm.notice.deleted'))).toBeVisible();
+  await captureScreen('record-deleted-elsewhere');
+});
