@@ -10,7 +10,7 @@ import {
   saveRecord,
   searchPicker,
 } from '../support/recordFormActions';
-import {getRecordRow} from '../support/recordsActions';
+import {getRecordRow, openRecordMenu} from '../support/recordsActions';
 import {expect, test} from '../support/test';
 
 const titles = {en: 'Han River run', ko: '한강 달리기'};
@@ -36,7 +36,10 @@ test('new record', async ({captureScreen, language, page, phone, t}) => {
   await openNewRecord(phone, t);
   await captureScreen('record-new');
 
-  await fillRecordForm(phone, t, {categoryId: 'everyday', distanceKm: '42,195'});
+  await fillRecordForm(phone, t, {
+    categoryId: 'everyday',
+    distanceKm: '42,195',
+  });
   await phone.getButton(t('recordForm.save')).click();
   await captureScreen('record-errors');
 
@@ -93,7 +96,9 @@ test('date sheet', async ({captureScreen, phone, t}) => {
 });
 
 test('edit record', async ({account, captureScreen, language, phone, t}) => {
-  const note = {en: 'Cold, but clear.', ko: '추웠지만 하늘이 맑았다.'}[language];
+  const note = {en: 'Cold, but clear.', ko: '추웠지만 하늘이 맑았다.'}[
+    language
+  ];
   await phone.openTab('records');
   await getRecordRow(phone, titles[language]).click();
   await fillRecordForm(phone, t, {note});
@@ -109,7 +114,8 @@ test('edit record', async ({account, captureScreen, language, phone, t}) => {
   await captureScreen('record-changed-elsewhere');
 
   await saveRecord(phone, t);
-  await getRecordRow(phone, titles[language]).click();
+  await openRecordMenu(phone, t, titles[language]);
+  await phone.getButton(t('common.edit')).click();
   await expect(phone.getText(t('recordForm.notice.conflict'))).toBeVisible();
   await captureScreen('record-failed');
 });

@@ -56,7 +56,7 @@ export const recordForm = {
     distanceKm: {
       not_a_number: 'Enter a number, such as 10.5.',
       ambiguous_comma:
-        'That comma could mean decimals or thousands. Use a point (42.195) or leave it out (1200).',
+        'A comma could mean decimals or thousands. Use a point or drop it.',
       unsupported_unit: 'Enter kilometres: 500 m is 0.5.',
       too_many_decimals: 'Use {{maxDecimalCount}} decimal places or fewer.',
       too_small: 'Enter more than 0.',
@@ -100,7 +100,7 @@ export const recordForm = {
     noMatch: 'Not on the list',
     notFound: "Can't find yours?",
     notListed:
-      "Only national qualifications on Q-Net are listed. Other agencies' certificates, such as TOEIC or a driving licence, go in Learning.",
+      "Only Q-Net's national qualifications are listed. Other agencies' certificates, such as TOEIC or a driving licence, go in Learning.",
     moveToLearning: 'Log it in Learning',
     moved: 'Moved to Learning.',
   },

@@ -58,7 +58,7 @@ export const recordForm: typeof english = {
     distanceKm: {
       not_a_number: '10.5처럼 숫자로 입력해 주세요.',
       ambiguous_comma:
-        '쉼표가 소수점인지 천 단위인지 알 수 없어요. 42.195나 1200처럼 입력해 주세요.',
+        '쉼표가 소수점인지 천 단위인지 헷갈려요. 점을 쓰거나 빼 주세요.',
       unsupported_unit: 'km 단위로 입력해 주세요. 500m는 0.5예요.',
       too_many_decimals:
         '소수점 아래 {{maxDecimalCount}}자리까지 쓸 수 있어요.',

@@ -43,6 +43,12 @@ async function saveTitle(title: string) {
   await pressButton('Save');
 }
 
+/** Goes through the menu, because the row of a failed record opens the sync queue. */
+async function editFailedRecord() {
+  await pressButton('More for Mine');
+  await pressButton('Edit');
+}
+
 it('changes only the edited field', async () => {
   const {account} = await launchEditor();
 
@@ -152,7 +158,7 @@ describe('after an edit on another device', () => {
     const {account} = await launchOutdatedEditor();
 
     await pressButton('Save');
-    await pressButton(/^Mine, /);
+    await editFailedRecord();
 
     expect(await account.listRecords()).toMatchObject([{title: 'Theirs'}]);
     expect(screen.getByText(/^It was also changed on/)).toBeOnTheScreen();
@@ -175,7 +181,7 @@ describe('after a delete on another device', () => {
     const {account} = await launchEditor();
     await deleteOnlyRecord(account);
     await saveTitle('Mine');
-    await pressButton(/^Mine, /);
+    await editFailedRecord();
     typeText('Note (optional)', 'Kept');
 
     await pressButton('Save as new');
@@ -199,7 +205,7 @@ describe('a refused record', () => {
       {route: 'PUT /records'},
     );
     await saveTitle('Mine');
-    await pressButton(/^Mine, /);
+    await editFailedRecord();
     return app;
   }
 

@@ -173,7 +173,7 @@ describe('validation', () => {
   });
 
   it.each([
-    ['42,195', /^That comma could mean decimals or thousands/],
+    ['42,195', /^A comma could mean decimals or thousands/],
     ['0', 'Enter more than 0.'],
     ['-1', 'Enter more than 0.'],
     ['1e3', 'Enter a number, such as 10.5.'],

@@ -49,9 +49,9 @@ describe('chooseQualification', () => {
 
 describe('moveToLearning', () => {
   it('adds the query to the note when a title was typed', () => {
-    expect(moveToLearning({...titledDraft, note: 'Third try'}, 'TOEIC')).toEqual(
-      {categoryId: 'learning', note: 'Third try\nTOEIC'},
-    );
+    expect(
+      moveToLearning({...titledDraft, note: 'Third try'}, 'TOEIC'),
+    ).toEqual({categoryId: 'learning', note: 'Third try\nTOEIC'});
   });
 
   it.each(['', 'Passed'])(

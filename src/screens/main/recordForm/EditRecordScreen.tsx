@@ -95,7 +95,9 @@ function RecordEditor({
           !form.isWriting && (
             <EditNotice
               status={status}
-              onOpenSyncQueue={() => navigation.navigate('SyncQueue')}
+              onOpenSyncQueue={() =>
+                navigation.navigate('SyncQueue', undefined, {pop: true})
+              }
               onReload={() =>
                 navigation.replace('EditRecord', {recordId: openedRecord.id})
               }
@@ -112,7 +114,6 @@ function RecordEditor({
             ? undefined
             : {
                 label: t('recordForm.logAgain'),
-                icon: 'repeat',
                 onPress: logAgain,
               }
         }

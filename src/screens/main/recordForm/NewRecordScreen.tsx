@@ -21,7 +21,6 @@ export function NewRecordScreen({
       saveLabel={t('recordForm.save')}
       secondaryAction={{
         label: t('recordForm.saveAndAddAnother'),
-        icon: 'plus',
         isDisabled: form.isCleared,
         onPress: form.saveAndClear,
       }}

@@ -113,7 +113,6 @@ export function QualificationPicker({
             scene="sceneSearch"
             title={t('recordForm.picker.noMatch')}
             message={t('recordForm.picker.notListed')}
-            action={moveAction}
           />
         }
         ListFooterComponent={
@@ -135,6 +134,8 @@ export function QualificationPicker({
         style={styles.list}
         contentContainerStyle={styles.listContent}
       />
+      {/* Outside the list, so that it stays above the keyboard. */}
+      {results.length === 0 && <Button {...moveAction} />}
     </Sheet>
   );
 }
