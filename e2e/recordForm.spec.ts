@@ -1,5 +1,5 @@
-import {getBookCounter} from './support/bookActions';
 import {signUp} from './support/authActions';
+import {getBookCounter} from './support/bookActions';
 import {
   fillRecordForm,
   getFormInput,

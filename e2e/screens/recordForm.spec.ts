@@ -1,6 +1,7 @@
 import {
-  deleteOnlyRecord,
-  updateOnlyRecord,
+  addRemoteRecords,
+  deleteRemoteRecord,
+  editRemoteRecord,
 } from '../../dev/sampleData/remoteWrites';
 import {getBookCounter} from '../support/bookActions';
 import {
@@ -16,18 +17,14 @@ import {expect, test} from '../support/test';
 const titles = {en: 'Han River run', ko: '한강 달리기'};
 
 test.beforeEach(async ({account, credentials, language, phone, t}) => {
-  await account.uploadRecords([
+  await addRemoteRecords(account, [
     {
       categoryId: 'exercise',
       title: titles[language],
       date: '2024-10-27',
-      note: null,
       distanceKm: 4.2,
-      qualificationCode: null,
-      eventTypes: [],
     },
   ]);
-  await account.markUnlocksSeen();
   await phone.launch({credentials});
   await expect(getBookCounter(phone, t, 2)).toBeVisible();
 });
@@ -108,7 +105,7 @@ test('edit record', async ({account, captureScreen, language, phone, t}) => {
   await captureScreen('record-delete');
   await phone.getButton(t('common.cancel')).click();
 
-  await updateOnlyRecord(account, {distanceKm: 4.5});
+  await editRemoteRecord(account, titles[language], {distanceKm: 4.5});
   await phone.emitForeground();
   await expect(phone.getText(t('recordForm.notice.changed'))).toBeVisible();
   await captureScreen('record-changed-elsewhere');
@@ -129,7 +126,7 @@ test('record deleted elsewhere', async ({
 }) => {
   await phone.openTab('records');
   await getRecordRow(phone, titles[language]).click();
-  await deleteOnlyRecord(account);
+  await deleteRemoteRecord(account, titles[language]);
   await phone.emitForeground();
   await expect(phone.getText(t('recordForm.notice.deleted'))).toBeVisible();
   await captureScreen('record-deleted-elsewhere');

@@ -59,6 +59,13 @@ it('disables future days and the next month', () => {
   expect(getButton('Next month')).toBeDisabled();
 });
 
+it('leaves out the weeks after the current one', () => {
+  renderCalendar();
+
+  expect(getButton('Sat 16 Jan 2027')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Sun 17 Jan 2027')).toBeNull();
+});
+
 it('disables the days and the month before 1900', () => {
   renderCalendar('1900-01');
 

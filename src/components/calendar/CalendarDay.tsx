@@ -2,7 +2,13 @@ import {createContext, use, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {DateData} from 'react-native-calendars';
-import {getMonth, MIN_RECORD_DATE, type LocalMonth} from '../../domain/dates';
+import {
+  addCalendarDays,
+  getMonth,
+  getWeekday,
+  MIN_RECORD_DATE,
+  type LocalMonth,
+} from '../../domain/dates';
 import type {DayMarks} from '../../domain/statistics';
 import type {LocalDate} from '../../domain/types';
 import {useFormatter} from '../../i18n/useFormatter';
@@ -16,7 +22,7 @@ export interface DayContextValue {
   month: LocalMonth;
   today: LocalDate;
   selectedDate: LocalDate | null;
-  /** The result of `buildCalendarMarks` for `month`. */
+  /** The result of `buildCalendarMarks` for `month`. With marks, the weeks after today's are left out. */
   marks?: Record<LocalDate, DayMarks>;
   /** `date` can belong to an adjacent month. */
   onSelectDate: (date: LocalDate) => void;
@@ -25,12 +31,20 @@ export interface DayContextValue {
 // Calendar passes its day component no custom props.
 export const DayContext = createContext<DayContextValue | null>(null);
 
-export function CalendarDay({date: dateData}: {date?: DateData}): ReactElement {
+export function CalendarDay({
+  date: dateData,
+}: {
+  date?: DateData;
+}): ReactElement | null {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
   const colors = useColors();
   const {month, today, selectedDate, marks, onSelectDate} = use(DayContext)!;
   const {dateString: date, day} = dateData!;
+
+  if (marks && addCalendarDays(date, -getWeekday(date)) > today) {
+    return null;
+  }
 
   const dayMarks = marks?.[date];
   const isSelected = date === selectedDate;

@@ -1,7 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 import {
-  deleteOnlyRecord,
-  updateOnlyRecord,
+  addRemoteRecords,
+  deleteRemoteRecord,
+  editRemoteRecord,
 } from '../../../../dev/sampleData/remoteWrites';
 import type {RecordFields} from '../../../../src/domain/types';
 import {isFormOpen, typeText} from '../../../support/recordFormActions';
@@ -24,8 +25,7 @@ const run: RecordFields = {
 
 async function launchEditor(records = [run]) {
   const app = await createTestApp();
-  await app.account.uploadRecords(records);
-  await app.account.markUnlocksSeen();
+  await addRemoteRecords(app.account, records);
   await app.launchSignedIn();
   await openTab('Records');
   await pressButton(/^River run, /);
@@ -133,7 +133,7 @@ describe('after an edit on another device', () => {
   async function launchOutdatedEditor() {
     const app = await launchEditor();
     typeText('Title', 'Mine');
-    await updateOnlyRecord(app.account, {title: 'Theirs'});
+    await editRemoteRecord(app.account, run.title, {title: 'Theirs'});
     await app.pullChanges();
     return app;
   }
@@ -169,7 +169,7 @@ describe('after a delete on another device', () => {
   it('saves the typed text as a new record', async () => {
     const {account, pullChanges} = await launchEditor();
     typeText('Title', 'Mine');
-    await deleteOnlyRecord(account);
+    await deleteRemoteRecord(account, run.title);
     await pullChanges();
 
     await pressButton('Save as new');
@@ -179,7 +179,7 @@ describe('after a delete on another device', () => {
 
   it('turns the failed edit into one new record', async () => {
     const {account} = await launchEditor();
-    await deleteOnlyRecord(account);
+    await deleteRemoteRecord(account, run.title);
     await saveTitle('Mine');
     await editFailedRecord();
     typeText('Note (optional)', 'Kept');
