@@ -96,10 +96,12 @@ test('keeps an entry unlocked after its record is deleted', async ({
   await phone.getButton(t('common.delete')).click();
 
   await expect(phone.getText(t('book.detail.trigger.deleted'))).toBeVisible();
-  await expect.poll(() => account.getBook()).toMatchObject({
-    recordCount: 0,
-    unlocks: [{achievementId: 'first_record'}],
-  });
+  await expect
+    .poll(() => account.getBook())
+    .toMatchObject({
+      recordCount: 0,
+      unlocks: [{achievementId: 'first_record'}],
+    });
   await phone.restart();
   await expect(getSlot(phone, 'first_record')).toHaveAccessibleName(
     /^First Record, unlocked/,
