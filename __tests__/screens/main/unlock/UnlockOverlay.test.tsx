@@ -93,7 +93,7 @@ it('plays the next unlock from its start after OK', async () => {
   await pressButton('OK');
 
   expect(screen.getByText('2 of 3')).toBeOnTheScreen();
-  expect(screen.getByText('First 5K')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', {name: 'First 5K'})).toBeOnTheScreen();
   expect(queryOkButton()).toBeNull();
 });
 

@@ -9,10 +9,10 @@ import {Notice} from '../../../components/Notice';
 import {useRecord} from '../../../context/useRecords';
 import {useDownloadProgress} from '../../../context/useSyncStatus';
 import {useVisits} from '../../../context/useVisits';
-import {findDistrictByName} from '../../../domain/catalog';
 import type {LifeRecord, Visit} from '../../../domain/types';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {LocalUnlock} from '../../../services/account/accountState';
+import {describeDistrict} from '../regions/districtNames';
 import {DetailRow} from './DetailRow';
 
 /** When an entry was unlocked, and by which record or district. */
@@ -81,19 +81,12 @@ function RecordTrigger({record}: {record: LifeRecord}): ReactElement {
 
 function VisitTrigger({visit}: {visit: Visit}): ReactElement {
   const {t} = useTranslation();
-  const {formatDate, localize} = useFormatter();
+  const {formatDate, language} = useFormatter();
   const navigation = useNavigation();
-  const district = findDistrictByName(visit.province, visit.district);
-  const koreanName = `${visit.province} ${visit.district}`;
   return (
     <DetailRow
       badge={<CategoryBadge categoryId="region" size={48} />}
-      title={localize({
-        ko: koreanName,
-        en: district
-          ? `${district.districtEn}, ${district.provinceEn}`
-          : koreanName,
-      })}
+      title={describeDistrict(t, language, visit)}
       subtitle={t('book.detail.trigger.firstVisit', {
         date: formatDate(visit.firstVisitedOn),
       })}

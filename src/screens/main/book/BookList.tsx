@@ -2,15 +2,14 @@ import {useScrollToTop} from '@react-navigation/native';
 import {makeStyles} from '@rneui/themed';
 import {memo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RefreshControl, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {ChipTabs} from '../../../components/ChipTabs';
 import type {Book} from '../../../context/useBook';
-import {useRefresh} from '../../../context/useSyncStatus';
 import {categories} from '../../../domain/catalog';
 import type {CategoryId} from '../../../domain/types';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {spacing} from '../../../theme/metrics';
-import {useColors} from '../../../theme/themes';
+import {useRefreshControl} from '../records/useRefreshControl';
 import {BookOverview} from './BookOverview';
 import {CategoryCards} from './CategoryCards';
 
@@ -26,9 +25,8 @@ export const BookList = memo(function BookList({
 }): ReactElement {
   const {t} = useTranslation();
   const {localize} = useFormatter();
-  const colors = useColors();
   const styles = useStyles();
-  const {isRefreshing, refresh} = useRefresh();
+  const refreshControl = useRefreshControl();
   const [filter, setFilter] = useState<CategoryFilter>('all');
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
@@ -52,15 +50,7 @@ export const BookList = memo(function BookList({
       onScroll={({nativeEvent}) => {
         scrollOffset.current = nativeEvent.contentOffset.y;
       }}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.card}
-        />
-      }>
+      refreshControl={refreshControl}>
       <BookOverview
         book={book}
         onLayout={({nativeEvent}) => {
