@@ -36,11 +36,11 @@ export function describeAuth(api: ContractApi) {
     });
 
     it.each([
-      ['loginId', 'abc'],
-      ['loginId', '도토리아이디'],
-      ['password', 'onlyletters'],
-      ['password', 'short1'],
-    ])('names the field when %s is %j', async (field, value) => {
+      ['loginId', 'abc', 'too_short'],
+      ['loginId', '도토리아이디', 'invalid_character'],
+      ['password', 'onlyletters', 'letter_and_digit_required'],
+      ['password', 'short1', 'too_short'],
+    ])('refuses the %s %j as %s', async (field, value, code) => {
       const body = {
         loginId: createLoginId(),
         password: PASSWORD,
@@ -48,7 +48,7 @@ export function describeAuth(api: ContractApi) {
       };
       const response = await api.post('/auth/signup', body);
       expect(response).toMatchObject(toError(422, 'validation_failed'));
-      expect(Object.keys(response.data.fieldErrors)).toEqual([field]);
+      expect(response.data.fieldErrors).toEqual({[field]: code});
     });
 
     it('refuses a common password', async () => {

@@ -95,24 +95,32 @@ export function describeRecords(api: ContractApi) {
       });
 
       it.each([
-        ['title', {title: ''}],
-        ['title', {title: `${'가'.repeat(60)}🎉`}],
-        ['title', {title: 'a\0b'}],
-        ['note', {note: 'a'.repeat(501)}],
-        ['date', {date: '2027-01-11'}],
-        ['date', {date: '1899-12-31'}],
-        ['date', {date: '2026-02-30'}],
-        ['categoryId', {categoryId: 'region'}],
-        ['distanceKm', {distanceKm: 0}],
-        ['distanceKm', {distanceKm: 40_000.1}],
-        ['qualificationCode', {categoryId: 'qualification'}],
-        ['qualificationCode', {qualificationCode: '0011'}],
-        ['eventTypes', {eventTypes: ['summit']}],
-        ['revision', {revision: 'first'}],
-      ])('refuses an invalid %s (case %#)', async (field, fields) => {
+        ['title', 'too_long', {title: `${'가'.repeat(60)}🎉`}],
+        ['title', 'invalid_character', {title: 'a\0b'}],
+        ['note', 'too_long', {note: 'a'.repeat(501)}],
+        ['date', 'in_future', {date: '2027-01-11'}],
+        ['date', 'too_early', {date: '1899-12-31'}],
+        ['date', 'invalid', {date: '2026-02-30'}],
+        ['categoryId', 'invalid', {categoryId: 'region'}],
+        ['distanceKm', 'too_small', {distanceKm: 0}],
+        ['distanceKm', 'too_large', {distanceKm: 40_000.1}],
+        ['qualificationCode', 'required', {categoryId: 'qualification'}],
+        ['qualificationCode', 'not_allowed', {qualificationCode: '0011'}],
+        ['eventTypes', 'unknown', {eventTypes: ['summit']}],
+        ['revision', 'invalid', {revision: 'first'}],
+        ['body', 'unknown_field', {latitude: 37.5}],
+      ])('refuses %s with the field code %s', async (field, code, fields) => {
         const response = await http.post('/records', createRecordBody(fields));
         expect(response).toMatchObject(toError(422, 'validation_failed'));
-        expect(Object.keys(response.data.fieldErrors)).toEqual([field]);
+        expect(response.data.fieldErrors).toEqual({[field]: code});
+      });
+
+      it('refuses an empty title', async () => {
+        const {data} = await http.post(
+          '/records',
+          createRecordBody({title: ''}),
+        );
+        expect(data.fieldErrors).toHaveProperty('title');
       });
 
       it("accepts a date that is today at writtenAt's offset only", async () => {

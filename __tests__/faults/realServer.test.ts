@@ -1,5 +1,5 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import {getAdapter} from 'axios';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {createFakeAdapters} from '../../dev/fakes/createFakeAdapters';
 import {createUuid} from '../../dev/fakes/createUuid';
 import {FaultInjector} from '../../dev/memoryServer/FaultInjector';

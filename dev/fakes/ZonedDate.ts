@@ -2,6 +2,9 @@ const MINUTE_MS = 60_000;
 
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+/** Formatting one date calls several getters, and each `Intl` lookup is slow. */
+let lastLookup = {epochMs: 0, timeZone: 'UTC', offsetMinutes: 0};
+
 /** Returns the UTC offset of `timeZone` at `epochMs`, positive east of Greenwich. */
 function getUtcOffsetMinutes(epochMs: number, timeZone: string): number {
   let formatter = formattersByTimeZone.get(timeZone);
@@ -32,7 +35,15 @@ export class ZonedDate extends Date {
   }
 
   override getTimezoneOffset(): number {
-    return -getUtcOffsetMinutes(this.getTime(), this.timeZone);
+    const epochMs = this.getTime();
+    if (
+      lastLookup.epochMs !== epochMs ||
+      lastLookup.timeZone !== this.timeZone
+    ) {
+      const offsetMinutes = getUtcOffsetMinutes(epochMs, this.timeZone);
+      lastLookup = {epochMs, timeZone: this.timeZone, offsetMinutes};
+    }
+    return -lastLookup.offsetMinutes;
   }
 
   override getFullYear(): number {

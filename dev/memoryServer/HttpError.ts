@@ -1,3 +1,4 @@
+import mapValues from 'lodash-es/mapValues';
 import type {Schemas} from './apiTypes';
 import type {HttpResponse} from './httpMessages';
 
@@ -23,6 +24,13 @@ const statusesByCode = {
   rate_limited: 429,
 } satisfies Partial<Record<Schemas['ErrorCode'], number>>;
 
+/** The API's field codes are coarser than the form's. A code that is not listed is the same in both. */
+const apiCodesByFormCode: Record<string, string> = {
+  contains_hangul: 'invalid_character',
+  missing_digit: 'letter_and_digit_required',
+  missing_letter: 'letter_and_digit_required',
+};
+
 export class HttpError extends Error {
   readonly response: HttpResponse;
 
@@ -35,6 +43,16 @@ export class HttpError extends Error {
     const body = {code, message: this.message, ...details};
     this.response = {status: statusesByCode[code], body, headers};
   }
+}
+
+export function createValidationError(
+  codesByField: Record<string, string>,
+): HttpError {
+  const fieldErrors = mapValues(
+    codesByField,
+    code => apiCodesByFormCode[code] ?? code,
+  );
+  return new HttpError('validation_failed', {fieldErrors});
 }
 
 export function createRateLimitError(retryAfterMs: number): HttpError {

@@ -46,7 +46,12 @@ export const accountRoutes: Routes<SessionContext> = {
       account,
       parseInput(recoveryCodeSchema, body).currentPassword,
     );
-    account.recoveryCode = createUuid().slice(4, 28).toUpperCase();
+    account.recoveryCode = createUuid()
+      .replace(/-/g, '')
+      .toUpperCase()
+      .match(/.{4}/g)!
+      .slice(0, 5)
+      .join('-');
     return {status: 200, body: {recoveryCode: account.recoveryCode}};
   },
 

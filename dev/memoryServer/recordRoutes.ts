@@ -1,11 +1,8 @@
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import type {LifeRecord, RecordFields} from '../../src/domain/types';
-import {
-  findRecordErrors,
-  type UncheckedRecordFields,
-} from '../../src/domain/validation';
+import {findRecordErrors} from '../../src/domain/validation';
 import type {Schemas} from './apiTypes';
-import {HttpError} from './HttpError';
+import {createValidationError, HttpError} from './HttpError';
 import type {HttpResponse} from './httpMessages';
 import type {WriteTime} from './MemoryAccount';
 import {requireRevision} from './RecordTable';
@@ -21,7 +18,7 @@ import {NO_CONTENT, type Routes, type SessionContext} from './Route';
 const MAX_CLOCK_LEAD_MS = 10 * millisecondsInMinute;
 const MAX_CLOCK_LAG_MS = 400 * millisecondsInDay;
 
-type RecordWrite = UncheckedRecordFields & {
+type RecordWrite = RecordFields & {
   revision: string;
   writtenAt?: string | null;
 };
@@ -52,14 +49,14 @@ function applyWrite(
     storedDate: storedRecord?.date,
   });
   if (Object.keys(fieldErrors).length > 0) {
-    throw new HttpError('validation_failed', {fieldErrors});
+    throw createValidationError(fieldErrors);
   }
   const updatedAt = writeTime.instant.toISOString();
   const createdAt = storedRecord?.createdAt ?? updatedAt;
   const record = {
     id,
     revision,
-    ...(fields as RecordFields),
+    ...fields,
     createdAt,
     updatedAt,
   };

@@ -3,7 +3,11 @@ import sortBy from 'lodash-es/sortBy';
 import {findDistrictByName} from '../../src/domain/catalog';
 import type {LocalDate} from '../../src/domain/types';
 import type {Schemas} from './apiTypes';
-import {createRateLimitError, HttpError} from './HttpError';
+import {
+  createRateLimitError,
+  createValidationError,
+  HttpError,
+} from './HttpError';
 import type {MemoryAccount} from './MemoryAccount';
 import {
   parseInput,
@@ -44,9 +48,7 @@ function checkRegion({
     throw new HttpError('unknown_district');
   }
   if (!isTodaySomewhere(checkedOn, now)) {
-    throw new HttpError('validation_failed', {
-      fieldErrors: {checkedOn: 'not_today'},
-    });
+    throw createValidationError({checkedOn: 'not_today'});
   }
   if (source === 'manual') {
     countManualCheck(account, now);

@@ -1,10 +1,12 @@
+import memoize from 'lodash-es/memoize';
 import {z} from 'zod';
+import {recordCategories} from '../../src/domain/catalog';
 import {
   findCurrentPasswordError,
   findLoginIdError,
   findNewPasswordError,
 } from '../../src/domain/validation';
-import {HttpError} from './HttpError';
+import {createValidationError} from './HttpError';
 
 function createCheckedString(
   findError: (text: string) => string | undefined,
@@ -17,14 +19,14 @@ function createCheckedString(
   });
 }
 
-export function isTimeZone(name: string): boolean {
+export const isTimeZone = memoize((name: string): boolean => {
   try {
     new Intl.DateTimeFormat('en-US', {timeZone: name});
     return true;
   } catch {
     return false;
   }
-}
+});
 
 const loginId = createCheckedString(findLoginIdError);
 const password = createCheckedString(findCurrentPasswordError).normalize('NFC');
@@ -68,11 +70,11 @@ export const regionQuerySchema = z.object({
   source: z.enum(['auto', 'manual']).default('manual'),
 });
 
-// These check types only; `findRecordErrors` checks the values.
+// `findRecordErrors` checks the remaining rules.
 const recordWriteSchema = z.strictObject({
   revision: z.guid(),
   writtenAt: z.iso.datetime({offset: true}).nullish(),
-  categoryId: z.string(),
+  categoryId: z.enum(recordCategories.map(({id}) => id)),
   title: z.string(),
   date: z.string(),
   note: z.string().nullable().default(null),
@@ -93,6 +95,13 @@ export const recordPageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(1000).default(500),
 });
 
+function getFieldCode(issue: z.core.$ZodIssue): string {
+  if (issue.code === 'unrecognized_keys') {
+    return 'unknown_field';
+  }
+  return issue.code === 'custom' ? issue.message : 'invalid';
+}
+
 /** Returns the parsed `input`, or throws `validation_failed` with a code for each invalid field. */
 export function parseInput<Output>(
   schema: z.ZodType<Output>,
@@ -105,8 +114,8 @@ export function parseInput<Output>(
   const fieldErrors = Object.fromEntries(
     result.error.issues.map(issue => [
       String(issue.path[0] ?? 'body'),
-      issue.code === 'custom' ? issue.message : 'invalid',
+      getFieldCode(issue),
     ]),
   );
-  throw new HttpError('validation_failed', {fieldErrors});
+  throw createValidationError(fieldErrors);
 }

@@ -1,5 +1,5 @@
-import {setImmediate as drainMicrotasks} from 'node:timers/promises';
 import sortedLastIndexBy from 'lodash-es/sortedLastIndexBy';
+import {setImmediate as drainMicrotasks} from 'node:timers/promises';
 import type {CancelTimer} from '../../src/services/Scheduler';
 
 interface ScheduledEvent {

@@ -19,7 +19,7 @@ export class InstallationObserver {
 
   observeAccount({data, unlockQueue}: Account): void {
     this.checkState(data.state);
-    data.store.subscribe(state => this.checkState(state));
+    data.store.subscribe((state, previous) => this.checkState(state, previous));
     unlockQueue.store.subscribe(({current}, previous) => {
       if (current && current !== previous.current) {
         this.checkOverlay(current.achievementId);
@@ -27,8 +27,10 @@ export class InstallationObserver {
     });
   }
 
-  private checkState(state: AccountState): void {
-    this.checkTexts(state);
+  private checkState(state: AccountState, previous?: AccountState): void {
+    if (state.records !== previous?.records) {
+      this.checkTexts(state);
+    }
     this.checkRemovals(state);
     this.checkConflicts(state);
     this.checkUnlocks(state);

@@ -1,7 +1,7 @@
-import {isDeepStrictEqual} from 'node:util';
 import omit from 'lodash-es/omit';
 import pick from 'lodash-es/pick';
 import sortBy from 'lodash-es/sortBy';
+import {isDeepStrictEqual} from 'node:util';
 import type {
   LifeRecord,
   RecordFields,
