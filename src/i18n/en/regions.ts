@@ -1,11 +1,12 @@
 export const regions = {
   primer: {
-    title: 'Collect the places you go',
-    message: 'Open Dotory in a new district and it joins your book.',
+    title: 'Collect every district',
+    message:
+      'Open Dotory somewhere new, and that district is added to your book.',
     facts: {
       namesOnly: {
         title: 'Only district names are sent',
-        message: 'Your exact position is never sent or stored.',
+        message: 'Coordinates are never sent or saved.',
       },
       whileOpen: {
         title: 'Only while the app is open',
@@ -30,12 +31,13 @@ export const regions = {
     spoken: '{{current}} of {{target}} districts visited',
   },
   totals: {
-    provinces: '{{current}} of {{target}} provinces',
+    provinces: 'Districts in {{current}} of {{target}} provinces',
     complete: 'Every district in Korea. What a journey!',
   },
   empty: {
     title: 'Start where you are',
-    message: '{{total}} districts are waiting, and home counts too.',
+    message:
+      'Korea has {{total}} districts to collect. The one you are in can be your first.',
   },
   province: {
     complete: 'Complete!',
@@ -52,7 +54,7 @@ export const regions = {
     spokenCountdown: 'You can check again within a minute',
   },
   permission: {
-    needed: 'Region achievements need location. Checking asks for it.',
+    needed: 'Region achievements need location.',
   },
   outcomes: {
     new: {title: 'Added to your book'},

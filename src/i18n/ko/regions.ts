@@ -32,7 +32,7 @@ export const regions: typeof english = {
     spoken: '시·군·구 {{target}}곳 중 {{current}}곳 방문',
   },
   totals: {
-    provinces: '시·도 {{target}}곳 중 {{current}}곳',
+    provinces: '{{target}}개 시·도 중 {{current}}곳 방문',
     complete: '전국 모든 지역을 다녀왔어요!',
   },
   empty: {
@@ -54,7 +54,7 @@ export const regions: typeof english = {
     spokenCountdown: '1분 안에 다시 확인할 수 있어요',
   },
   permission: {
-    needed: '지역 업적에는 위치 권한이 필요해요. 확인할 때 권한을 요청해요.',
+    needed: '지역 업적에는 위치 권한이 필요해요.',
   },
   outcomes: {
     new: {title: '도감에 담았어요'},

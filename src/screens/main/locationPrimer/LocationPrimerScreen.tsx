@@ -57,7 +57,7 @@ export function LocationPrimerScreen(): ReactElement {
           title={t('regions.primer.title')}
           message={t('regions.primer.message')}
         />
-        <Card>
+        <Card style={styles.card}>
           {facts.map(({key, icon}) => (
             <View key={key} accessible style={styles.fact}>
               <Icon name={icon} color="accent" />
@@ -79,6 +79,7 @@ export function LocationPrimerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: {justifyContent: 'center'},
+  card: {gap: spacing.lg},
   fact: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   factText: {flex: 1, gap: 2},
 });

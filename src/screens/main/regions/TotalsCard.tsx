@@ -5,6 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {ProgressBar} from '../../../components/ProgressBar';
+import {useLocationPermission} from '../../../context/useRegionCheck';
 import {districts, provinces} from '../../../domain/catalog';
 import {spacing} from '../../../theme/metrics';
 import {SceneIntro} from '../../auth/SceneIntro';
@@ -18,13 +19,14 @@ interface TotalsProps {
 /** The totals, or the empty state before the first visit, above the check button. */
 export function TotalsCard(totals: TotalsProps): ReactElement {
   const {t} = useTranslation();
+  const isBlocked = useLocationPermission() === 'blocked';
   return (
     <Card>
       {totals.districtCount > 0 ? (
         <Totals {...totals} />
       ) : (
         <SceneIntro
-          scene="sceneDistrict"
+          scene={isBlocked ? 'sceneLocation' : 'sceneDistrict'}
           title={t('regions.empty.title')}
           message={t('regions.empty.message', {total: districts.length})}
         />
@@ -48,7 +50,7 @@ function Totals({districtCount, provinceCount}: TotalsProps): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={`${t('regions.progress.spoken', counts)}, ${caption}`}
+      aria-label={`${t('regions.progress.spoken', counts)}. ${caption}`}
       style={styles.row}>
       <Badge
         badgeAsset={isComplete ? 'region_all_clear' : 'districts_1'}

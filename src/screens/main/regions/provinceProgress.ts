@@ -1,3 +1,4 @@
+import orderBy from 'lodash-es/orderBy';
 import {
   findDistrictByName,
   findProvince,
@@ -23,12 +24,11 @@ export interface ProvinceProgress {
 export function groupVisitsByProvince(
   visits: readonly Visit[],
 ): ProvinceProgress[] {
-  // `visits` is in registration order, which the stable sort keeps, reversed, within one date.
-  const newestFirst = [...visits]
-    .reverse()
-    .sort((left, right) =>
-      compareDates(right.firstVisitedOn, left.firstVisitedOn),
-    );
+  const newestFirst = orderBy(
+    visits,
+    ['firstVisitedOn', 'province', 'district'],
+    ['desc', 'asc', 'asc'],
+  );
   const orderedNames = [
     ...new Set([
       ...newestFirst.map(({province}) => province),
@@ -61,8 +61,4 @@ export function getProvinceProgress(
       district => !visitedDistricts.has(district),
     ),
   };
-}
-
-function compareDates(left: LocalDate, right: LocalDate): number {
-  return Number(left > right) - Number(left < right);
 }

@@ -24,7 +24,13 @@ export interface ManualCheck {
   startCheck: () => void;
 }
 
-/** A result belongs to the panel that asked for it, until its screen loses the focus or the date changes. */
+/** The conditions under which a panel's check ended. */
+interface CheckContext {
+  date: LocalDate;
+  permission: LocationPermission | null;
+}
+
+/** A result belongs to the panel that asked for it, until the focus, the date or the permission changes. */
 export function useManualCheck(): ManualCheck {
   const {t} = useTranslation();
   const formatter = useFormatter();
@@ -34,12 +40,12 @@ export function useManualCheck(): ManualCheck {
   const cooldownSeconds = useCooldownSeconds();
   const isDeferred = useAccountState(state => state.isRegionCheckDeferred);
   const {activeName, runAction} = useAsyncAction<'check'>();
-  const [requestedOn, setRequestedOn] = useState<LocalDate | null>(null);
-  useFocusEffect(useCallback(() => () => setRequestedOn(null), []));
+  const [context, setContext] = useState<CheckContext | null>(null);
+  useFocusEffect(useCallback(() => () => setContext(null), []));
 
   async function checkAndAnnounce(): Promise<void> {
     const outcome = await regions.checkNow();
-    setRequestedOn(today);
+    setContext({date: today, permission: regions.store.getState().permission});
     // The celebration announces a new district.
     if (outcome.status !== 'new') {
       const {title, message} = describeOutcome(t, formatter, outcome);
@@ -48,7 +54,9 @@ export function useManualCheck(): ManualCheck {
   }
 
   function selectVerdict(): RegionCheckVerdict | null {
-    const outcome = requestedOn === today ? lastOutcome : null;
+    const isCurrent =
+      context?.date === today && context.permission === permission;
+    const outcome = isCurrent ? lastOutcome : null;
     if (permission !== 'granted') {
       const isDenied = permission === 'blocked' || outcome?.status === 'denied';
       return isDenied ? {status: 'denied'} : null;
@@ -57,8 +65,7 @@ export function useManualCheck(): ManualCheck {
       return {status: 'deferred'};
     }
     const isObsolete =
-      outcome?.status === 'denied' ||
-      (outcome?.status === 'rateLimited' && cooldownSeconds === 0);
+      outcome?.status === 'rateLimited' && cooldownSeconds === 0;
     return isObsolete ? null : outcome;
   }
 
