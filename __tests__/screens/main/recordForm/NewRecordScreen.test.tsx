@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Keyboard} from 'react-native';
 import {FieldScroller} from '../../../../src/screens/main/recordForm/useFieldScroller';
 import {
@@ -143,10 +143,9 @@ describe('validation', () => {
     await pressButton('Save');
 
     typeText('Title', 'Stew');
+    await flushPromises();
 
-    await waitFor(() =>
-      expect(screen.queryByText('Enter a title.')).toBeNull(),
-    );
+    expect(screen.queryByText('Enter a title.')).toBeNull();
   });
 
   it('accepts a title of 59 syllables and an emoji', async () => {

@@ -19,8 +19,8 @@ interface DraftFieldsProps {
 }
 
 // The date and the distance share a row when both fit at these widths.
-const MIN_DATE_WIDTH = 176;
-const MIN_DISTANCE_WIDTH = 112;
+const MIN_DATE_WIDTH = 180;
+const MIN_DISTANCE_WIDTH = 148;
 
 /** Each field subscribes to its own value, so a keystroke renders one field. */
 export const DraftFields = memo(function DraftFields({

@@ -42,11 +42,12 @@ export function EventTypeField({
 }
 
 const styles = StyleSheet.create({
-  // A chip's touch target extends 4 pt above and below its frame.
+  // A chip's touch target is taller than its frame, which supplies most of the vertical spacing.
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 6,
-    marginVertical: -4,
+    rowGap: 2,
+    marginVertical: -2,
   },
 });

@@ -66,6 +66,12 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   textColumn: {flex: 1, gap: spacing.xs},
-  detailRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  name: {flex: 1},
+  detailRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  name: {flexShrink: 1},
 });
