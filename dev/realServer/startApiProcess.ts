@@ -6,7 +6,7 @@ import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
-const START_TIMEOUT_MS = 90_000;
+const START_TIMEOUT_MS = 240_000;
 const HEALTH_POLL_INTERVAL_MS = 100;
 const LOG_TAIL_LENGTH = 2000;
 

@@ -83,13 +83,28 @@ export function openRecordForm(device: Device, account: Account): void {
       sortBy(records, ({title}) => getTitleNumber(title)).slice(-3),
     );
     device.logEvent('openForm', device.openRecord.title);
-    if (random.getBoolean(0.6)) {
+    if (random.getBoolean(0.7)) {
       submitRecordForm(device, account, device.openRecord);
     }
   }
 }
 
-export function submitRecordForm(
+/** The user often switches apps before submitting. The pull on return can make `base` stale. */
+export function continueRecordForm(
+  device: Device,
+  account: Account,
+  base: LifeRecord,
+): void {
+  const isStale = account.data.findRecord(base.id)?.title !== base.title;
+  if (isStale || device.world.random.getBoolean(0.3)) {
+    submitRecordForm(device, account, base);
+  } else {
+    device.logEvent('foreground');
+    device.process.lifecycle.emitForeground();
+  }
+}
+
+function submitRecordForm(
   device: Device,
   account: Account,
   base: LifeRecord,

@@ -3,11 +3,11 @@ import {locationPresets} from '../fakes/locationPresets';
 import type {Credentials} from '../sampleData/SampleAccount';
 import type {Device} from './Device';
 import {
+  continueRecordForm,
   createDiscardChoice,
   createRecord,
   openRecordForm,
   resolveFailedItem,
-  submitRecordForm,
 } from './recordActions';
 
 type AccountAction = (device: Device, account: Account) => void;
@@ -98,7 +98,7 @@ export function runUserAction(device: Device, credentials: Credentials): void {
   } else if (isBusy) {
     device.logEvent('wait');
   } else if (openRecord) {
-    submitRecordForm(device, account, openRecord);
+    continueRecordForm(device, account, openRecord);
   } else {
     device.world.random.pickWeighted(accountActions)(device, account);
   }
