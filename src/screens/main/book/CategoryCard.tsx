@@ -68,7 +68,6 @@ export const CategoryCard = memo(function CategoryCard({
         </AppText>
       }
       style={styles.card}>
-      {categoryId === 'region' && <RegionCheckPanel />}
       <View style={styles.grid}>
         {achievements.map(achievement => (
           <View
@@ -83,6 +82,7 @@ export const CategoryCard = memo(function CategoryCard({
           </View>
         ))}
       </View>
+      {categoryId === 'region' && <RegionCheckPanel />}
     </Card>
   );
 });
