@@ -41,6 +41,12 @@ export const lightPalette = {
   learning: '#d99a1e',
   travel: '#2e8b4f',
   everyday: '#f0544f',
+
+  heat0: '#e8ebf1',
+  heat1: '#8cc4f5',
+  heat2: '#3d9bf0',
+  heat3: '#1976d2',
+  heat4: '#0f4580',
 };
 
 export type Palette = typeof lightPalette;
@@ -88,6 +94,12 @@ export const darkPalette: Palette = {
   learning: '#ffd447',
   travel: '#5cc25a',
   everyday: '#ff7a70',
+
+  heat0: '#2d2f37',
+  heat1: '#1d5fae',
+  heat2: '#3d9bf0',
+  heat3: '#8cc4f5',
+  heat4: '#dff1ff',
 };
 
 /** The unlock overlay is a night sky in both themes. */

@@ -1,1 +1,40 @@
-export const stats = {};
+export const stats = {
+  period: 'Period',
+  allTime: 'All time',
+  year: '{{year}}',
+  empty: {
+    title: 'Your story starts here',
+    message: 'Log anything, from today or years ago, and watch it add up.',
+    action: 'Log a record',
+  },
+  totals: {
+    records: 'Records',
+    activeDays: 'Active days',
+    currentStreak: 'Current streak',
+    bestStreak: 'Best streak',
+    bestStreakInYear: '{{year}} best streak',
+    exerciseDistance: 'Exercise km',
+    districts: 'Districts',
+    newDistricts: 'New districts',
+  },
+  heatMap: {
+    title: 'Your days',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
+    less: 'Less',
+    more: 'More',
+    description: 'Days with a record in {{year}}. {{months}}',
+  },
+  charts: {
+    byMonth: 'Records by month',
+    byYear: 'Records by year',
+    allYears: 'All years added together',
+    empty: 'No records in this period yet.',
+  },
+  timeline: {
+    title: 'Life timeline',
+    unlockCount_one: '{{count}} badge',
+    unlockCount_other: '{{count}} badges',
+    empty: 'Nothing unlocked in this period yet.',
+  },
+};

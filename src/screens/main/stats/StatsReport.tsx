@@ -1,0 +1,93 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  memo,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type ScrollView} from 'react-native';
+import {ChipTabs} from '../../../components/ChipTabs';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {useToday} from '../../../context/useToday';
+import {
+  computeStatistics,
+  listYearsWithData,
+  type History,
+  type Period,
+} from '../../../domain/statistics';
+import {spacing} from '../../../theme/metrics';
+import {useRefreshControl} from '../records/useRefreshControl';
+import {HeatMapCard} from './HeatMapCard';
+import {MonthlyChartCard, YearlyChartCard} from './chartCards';
+import {TimelineCard} from './TimelineCard';
+import {TotalsCard} from './TotalsCard';
+
+export const StatsReport = memo(function StatsReport({
+  history,
+}: {
+  history: History;
+}): ReactElement {
+  const {t} = useTranslation();
+  const today = useToday();
+  const refreshControl = useRefreshControl();
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
+
+  const years = useMemo(() => listYearsWithData(history), [history]);
+  const [chosenPeriod, setChosenPeriod] = useState<Period>('all');
+  // Deleting a year's last record removes its tab.
+  const period = years.find(year => year === chosenPeriod) ?? 'all';
+  const statistics = useMemo(
+    () => computeStatistics(history, period, today),
+    [history, period, today],
+  );
+  // The cards below the first screenful are rendered after its paint.
+  const isFirstPaintDone = useDeferredValue(true, false);
+
+  return (
+    <>
+      <View style={styles.periods}>
+        <ChipTabs<Period>
+          label={t('stats.period')}
+          value={period}
+          onChange={setChosenPeriod}
+          options={[
+            {value: 'all', label: t('stats.allTime')},
+            ...years.map(year => ({
+              value: year,
+              label: t('stats.year', {year}),
+            })),
+          ]}
+        />
+      </View>
+      <ScrollContent
+        ref={scrollView}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}>
+        <TotalsCard statistics={statistics} period={period} />
+        <HeatMapCard
+          key={period}
+          records={history.records}
+          years={period === 'all' ? years : [period]}
+        />
+        {isFirstPaintDone && (
+          <>
+            <MonthlyChartCard statistics={statistics} />
+            {statistics.yearlyCounts.length > 1 && (
+              <YearlyChartCard statistics={statistics} />
+            )}
+            <TimelineCard history={history} period={period} />
+          </>
+        )}
+      </ScrollContent>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  periods: {paddingVertical: spacing.sm},
+  content: {paddingTop: 0},
+});
