@@ -26,16 +26,9 @@ export function buildPreview(): void {
   copyCanvasKit();
   execFileSync(
     'npx',
-    [
-      'expo',
-      'export',
-      'dev',
-      '--platform',
-      'web',
-      '--output-dir',
-      BUILD_DIRECTORY,
-    ],
+    ['expo', 'export', '--platform', 'web', '--output-dir', BUILD_DIRECTORY],
     {
+      cwd: 'dev',
       env: {...process.env, ...expoEnvironment},
       stdio: ['ignore', 'ignore', 'inherit'],
     },
