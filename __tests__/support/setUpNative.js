@@ -8,3 +8,6 @@ jest.mock(
 // A screen's modules are transformed when it first opens, which is slow on a cold cache.
 jest.setTimeout(120_000);
 configure({asyncUtilTimeout: 20_000});
+
+// React Native defines this global, and ECharts detects its environment by it.
+globalThis.self = globalThis;

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import sum from 'lodash-es/sum';
 import {recordCategories} from '../../../domain/catalog';
 import {useFormatter} from '../../../i18n/useFormatter';
-import {StackedBarChart, type ChartBar} from './StackedBarChart';
+import type {ChartBar, StackedBarChartProps} from './StackedBarChart';
 import {useMeasuredWidth} from './useMeasuredWidth';
 
 const CHART_HEIGHT = 170;
@@ -12,6 +12,14 @@ const CHART_HEIGHT = 170;
 export interface NamedBar extends ChartBar {
   /** What a screen reader calls the bar. */
   name: string;
+}
+
+/** Evaluates ECharts when the first chart has been laid out, after the tab's first paint. */
+function DeferredChart(props: StackedBarChartProps): ReactElement {
+  const {StackedBarChart}: typeof import('./StackedBarChart') =
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    require('./StackedBarChart');
+  return <StackedBarChart {...props} />;
 }
 
 /** Fits a chart to its card and gives screen readers its numbers as text. */
@@ -46,7 +54,7 @@ export function ChartFrame({bars}: {bars: readonly NamedBar[]}): ReactElement {
       onLayout={measureWidth}
       style={{height: CHART_HEIGHT}}>
       {width > 0 && (
-        <StackedBarChart bars={bars} width={width} height={CHART_HEIGHT} />
+        <DeferredChart bars={bars} width={width} height={CHART_HEIGHT} />
       )}
     </View>
   );

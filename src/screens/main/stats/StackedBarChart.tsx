@@ -21,7 +21,7 @@ export interface ChartBar {
   counts: CategoryCounts;
 }
 
-interface StackedBarChartProps {
+export interface StackedBarChartProps {
   bars: readonly ChartBar[];
   width: number;
   height: number;
