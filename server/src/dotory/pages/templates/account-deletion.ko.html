@@ -8,7 +8,7 @@
   <p>어떤 방법으로 로그인했든 바로 삭제할 수 있어요.</p>
   <ol>
     <li><strong>설정</strong>을 열어요. 기록을 간직하고 싶다면 먼저 내보내 주세요.</li>
-    <li><strong>계정 삭제</strong>를 눌러요.</li>
+    <li><strong>회원 탈퇴</strong>를 눌러요.</li>
     <li><strong>DELETE</strong>를 입력하고 확인해요.</li>
   </ol>
 </section>
