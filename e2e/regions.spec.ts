@@ -6,6 +6,7 @@ import {DEVICE_STATE_KEY} from '../dev/preview/deviceState';
 import {listAchievements} from '../src/domain/catalog';
 import {getSwitch} from './support/authActions';
 import {getBookCounter, getSlot, getToday} from './support/bookActions';
+import type {Phone} from './support/Phone';
 import {
   getFormInput,
   logRecord,
@@ -18,7 +19,6 @@ import {
   getCheckButton,
   getVisitRow,
 } from './support/regionActions';
-import type {Phone} from './support/Phone';
 import {expect, test} from './support/test';
 import {dismissUnlocks} from './support/unlockActions';
 
