@@ -10,7 +10,7 @@ import {createUuid} from '../fakes/createUuid';
 import {FakeClock} from '../fakes/FakeClock';
 import {AppProcess} from './AppProcess';
 import {InstallationObserver} from './InstallationObserver';
-import type {Choice, Model} from './Model';
+import type {Choice} from './Model';
 import type {World} from './World';
 
 /** The world's time in the device's zone. `offsetMs` is the device's clock error. */
@@ -40,7 +40,6 @@ export class Device {
   constructor(
     readonly name: string,
     readonly world: World,
-    readonly model: Model,
   ) {
     this.adapters = {
       ...createFakeAdapters(),
@@ -89,14 +88,15 @@ export class Device {
   /** Starts `action` without waiting for it, and gives the model `choices` with the app's answer. */
   runAction(
     action: () => Promise<unknown>,
-    choices: Omit<Choice, 'installation' | 'outcome'>[] = [],
+    choices: Omit<Choice, 'deviceName' | 'installation' | 'outcome'>[] = [],
   ): void {
     const loggedChoices: Choice[] = choices.map(choice => ({
       ...choice,
+      deviceName: this.name,
       installation: this.observer.name,
       outcome: 'unknown',
     }));
-    this.model.choices.push(...loggedChoices);
+    this.world.model.choices.push(...loggedChoices);
     const {process} = this;
     const finishAction = (outcome: Choice['outcome']): void => {
       loggedChoices.forEach(choice => (choice.outcome = outcome));
@@ -128,7 +128,7 @@ export class Device {
     this.isErased = false;
     this.installationCount += 1;
     const name = `${this.name}#${this.installationCount}`;
-    this.observer = new InstallationObserver(name, this.world, this.model);
+    this.observer = new InstallationObserver(name, this.world);
     this.adapters.notifier.shownNotifications.length = 0;
   }
 }

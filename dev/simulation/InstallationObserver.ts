@@ -1,7 +1,6 @@
 import isMatch from 'lodash-es/isMatch';
 import type {Account} from '../../src/services/account/Account';
 import type {AccountState} from '../../src/services/account/accountState';
-import type {Model} from './Model';
 import type {World} from './World';
 
 /** Checks every state that one installation shows, across its restarts, against the model. */
@@ -14,7 +13,6 @@ export class InstallationObserver {
   constructor(
     readonly name: string,
     private readonly world: World,
-    private readonly model: Model,
   ) {}
 
   observeAccount({data, unlockQueue}: Account): void {
@@ -34,14 +32,14 @@ export class InstallationObserver {
     this.checkRemovals(state);
     this.checkConflicts(state);
     this.checkUnlocks(state);
-    state.visits.forEach(({id}) => this.model.confirmedVisitIds.add(id));
+    state.visits.forEach(({id}) => this.world.model.confirmedVisitIds.add(id));
   }
 
   private checkTexts({records}: AccountState): void {
     const titles = new Set<string>();
     for (const record of records) {
       const {title} = record;
-      const fields = this.model.findSavedFields(title);
+      const fields = this.world.model.findSavedFields(title);
       this.world.checkInvariant(
         'noUnsavedText',
         !!fields && isMatch(record, fields),
@@ -51,7 +49,7 @@ export class InstallationObserver {
       // Between two pages, a device can hold both the new record and a stale copy of the old one.
       this.world.checkInvariant(
         'noDuplicate',
-        !titles.has(title) || this.model.isSavedAsNew(title),
+        !titles.has(title) || this.world.model.isSavedAsNew(title),
         () => `${this.name} shows ${title} twice`,
       );
       titles.add(title);
@@ -93,7 +91,8 @@ export class InstallationObserver {
           item.status === 'editConflict' && item.theirs.title === record.title;
         this.world.checkInvariant(
           'noFalseConflict',
-          !isOwnVersion && this.model.hasOtherWriter(record.id, this.name),
+          !isOwnVersion &&
+            this.world.model.hasOtherWriter(record.id, this.name),
           () =>
             `${this.name} shows ${status} for ${record.title} (${record.id}), which nobody else changed`,
         );
@@ -102,7 +101,7 @@ export class InstallationObserver {
   }
 
   private checkUnlocks({unlocksById}: AccountState): void {
-    const {confirmedUnlocks} = this.model;
+    const {confirmedUnlocks} = this.world.model;
     for (const id of this.confirmedUnlockIds) {
       this.world.checkInvariant(
         'unlocksKept',

@@ -9,6 +9,7 @@ export function getTitleNumber(title: string): number {
 
 /** One decision of the user about one record. Titles are unique, so a title identifies a version. */
 export interface Choice {
+  deviceName: string;
   /** A device between two sign-outs. */
   installation: string;
   /** `unknown` until the app answers, which it never does if it is killed first. */
@@ -73,6 +74,13 @@ export class Model {
     return [...lastChoices.values()]
       .filter(({isDelete, outcome}) => isDelete && outcome === 'stored')
       .flatMap(({recordId}) => recordId ?? []);
+  }
+
+  isReleasedOn(deviceName: string, title: string): boolean {
+    return this.listPossibleChoices().some(
+      choice =>
+        choice.deviceName === deviceName && choice.releasedTitle === title,
+    );
   }
 
   isSavedAsNew(title: string): boolean {

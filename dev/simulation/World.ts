@@ -1,5 +1,7 @@
 import {EventQueue} from './EventQueue';
+import {Model} from './Model';
 import {Random} from './Random';
+import {ServerObserver} from './ServerObserver';
 import type {ServerUnderTest} from './ServerUnderTest';
 
 const START_EPOCH_MS = Date.parse('2027-01-10T12:00:00+09:00');
@@ -36,10 +38,12 @@ export interface Violation {
   message: string;
 }
 
-/** What the devices of one run share: time, randomness, the server and the results. */
+/** What the devices of one run share: time, randomness, the server, the model and the results. */
 export class World {
   readonly random: Random;
   readonly queue = new EventQueue();
+  readonly model = new Model();
+  readonly serverObserver = new ServerObserver(this);
   readonly trace: string[] = [];
   readonly eventCounts: Record<string, number> = {};
   /** The first violation. Later ones are usually its consequences. */
@@ -61,13 +65,13 @@ export class World {
     return START_EPOCH_MS + this.queue.elapsedMs + this.skippedMs;
   }
 
-  /** Leaves some faults off in each run, because frequent ones hide the effects of the others. */
+  /** Leaves some faults off and most rates low in each run, because frequent ones hide the effects of the others. */
   enableFaults(): void {
     for (const [name, maxRate] of Object.entries(maxFaultRates)) {
       const isEnabled = this.random.getBoolean(0.75);
       this.faultRates.set(
         name,
-        isEnabled ? this.random.getFraction() * maxRate : 0,
+        isEnabled ? this.random.getFraction() ** 2 * maxRate : 0,
       );
     }
   }

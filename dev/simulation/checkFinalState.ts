@@ -11,7 +11,6 @@ import type {
 import type {Schemas} from '../memoryServer/apiTypes';
 import type {SampleAccount} from '../sampleData/SampleAccount';
 import type {Device} from './Device';
-import type {Model} from './Model';
 import type {World} from './World';
 
 interface Snapshot {
@@ -80,21 +79,21 @@ function checkDevice(device: Device, serverSnapshot: Snapshot): void {
   );
 }
 
-function checkRecords(world: World, model: Model, {records}: Snapshot): void {
+function checkRecords(world: World, {records}: Snapshot): void {
   const titles = records.map(({title}) => title);
   world.checkInvariant(
     'noDuplicate',
     new Set(titles).size === titles.length,
     () => `The titles are ${titles}`,
   );
-  for (const title of model.listRequiredTitles()) {
+  for (const title of world.model.listRequiredTitles()) {
     world.checkInvariant(
       'noLoss',
       titles.includes(title),
       () => `${title} was saved and never released, but is gone`,
     );
   }
-  for (const id of model.listDeletedIds()) {
+  for (const id of world.model.listDeletedIds()) {
     world.checkInvariant(
       'noResurrection',
       records.every(record => record.id !== id),
@@ -103,7 +102,7 @@ function checkRecords(world: World, model: Model, {records}: Snapshot): void {
   }
 }
 
-function checkVisits(world: World, model: Model, {visits}: Snapshot): void {
+function checkVisits(world: World, {visits}: Snapshot): void {
   const districtKeys = visits.map(
     ({province, district}) => `${province}|${district}`,
   );
@@ -112,7 +111,7 @@ function checkVisits(world: World, model: Model, {visits}: Snapshot): void {
     new Set(districtKeys).size === visits.length,
     () => `The visits are ${districtKeys}`,
   );
-  for (const id of model.confirmedVisitIds) {
+  for (const id of world.model.confirmedVisitIds) {
     world.checkInvariant(
       'noLoss',
       visits.some(visit => visit.id === id),
@@ -123,13 +122,12 @@ function checkVisits(world: World, model: Model, {visits}: Snapshot): void {
 
 function checkUnlocks(
   world: World,
-  model: Model,
   {records, unlocks, visits}: Snapshot,
 ): void {
   const unlocksById = new Map(
     unlocks.map(unlock => [unlock.achievementId, unlock]),
   );
-  for (const [id, unlockedAt] of model.confirmedUnlocks) {
+  for (const [id, unlockedAt] of world.model.confirmedUnlocks) {
     world.checkInvariant(
       'unlocksKept',
       unlocksById.get(id)?.unlockedAt === unlockedAt,
@@ -145,7 +143,7 @@ function checkUnlocks(
     );
   }
   // What exists now must have unlocked; what all saved versions together cannot earn must not.
-  const savedVersions = model
+  const savedVersions = world.model
     .listPossibleChoices()
     .flatMap(({savedFields}) => savedFields ?? []);
   for (const [id, isEarned] of Object.entries(conditionsByAchievementId)) {
@@ -164,7 +162,6 @@ function checkUnlocks(
 /** Compares the server with the model, and each idle, signed-in device with the server. */
 export async function checkFinalState(
   world: World,
-  model: Model,
   devices: Device[],
   client: SampleAccount,
 ): Promise<void> {
@@ -174,8 +171,8 @@ export async function checkFinalState(
     visits: await client.listVisits(),
     settings: (await client.http.get('/settings')).data,
   });
-  checkRecords(world, model, snapshot);
-  checkVisits(world, model, snapshot);
-  checkUnlocks(world, model, snapshot);
+  checkRecords(world, snapshot);
+  checkVisits(world, snapshot);
+  checkUnlocks(world, snapshot);
   devices.forEach(device => checkDevice(device, snapshot));
 }

@@ -14,7 +14,7 @@ import {
 } from '../memoryServer/httpMessages';
 import type {FaultName, World} from './World';
 
-const MAX_OUTAGE_MS = 90_000;
+const MAX_OUTAGE_MS = 60_000;
 
 const requestFaults = [
   'lostRequest',
@@ -87,6 +87,7 @@ export function createNetworkAdapter(
       response.status < 500,
       () => description,
     );
+    world.serverObserver.observeResponse(connection.deviceName, response);
     return response;
   }
 

@@ -13,7 +13,7 @@ const TIME_ZONES = [
 type EnvironmentAction = (device: Device) => void | Promise<void>;
 
 function changeConnectivity(device: Device): void {
-  const isOnline = device.world.random.getBoolean(0.6);
+  const isOnline = device.world.random.getBoolean(0.75);
   device.logEvent(isOnline ? 'online' : 'offline');
   device.process.network.setOnline(isOnline);
 }

@@ -21,7 +21,7 @@ const resolutionsByStatus: Record<FailedItem['status'], Resolution[]> = {
 
 function createFields(device: Device): RecordFields {
   const {random} = device.world;
-  const title = device.model.createTitle();
+  const title = device.world.model.createTitle();
   const categoryId = random.pickElement([
     'everyday',
     'exercise',
@@ -74,14 +74,24 @@ function deleteRecord(
   );
 }
 
-/** Opens one of the latest versions, so that devices often choose the same one. The form may stay open while sync continues. */
+/** Favours the latest versions, whose writes may be unconfirmed, and the lowest ID, on which all devices agree. */
+function pickRecord(
+  {world: {random}}: Device,
+  records: readonly LifeRecord[],
+): LifeRecord {
+  return random.getBoolean(0.4)
+    ? random.pickElement(
+        sortBy(records, ({title}) => getTitleNumber(title)).slice(-3),
+      )
+    : sortBy(records, 'id')[0]!;
+}
+
+/** The form may stay open while sync continues. */
 export function openRecordForm(device: Device, account: Account): void {
   const {random} = device.world;
   const {records} = account.data.state;
   if (records.length > 0) {
-    device.openRecord = random.pickElement(
-      sortBy(records, ({title}) => getTitleNumber(title)).slice(-3),
-    );
+    device.openRecord = pickRecord(device, records);
     device.logEvent('openForm', device.openRecord.title);
     if (random.getBoolean(0.7)) {
       submitRecordForm(device, account, device.openRecord);
@@ -96,7 +106,7 @@ export function continueRecordForm(
   base: LifeRecord,
 ): void {
   const isStale = account.data.findRecord(base.id)?.title !== base.title;
-  if (isStale || device.world.random.getBoolean(0.3)) {
+  if (isStale || device.world.random.getBoolean(0.2)) {
     submitRecordForm(device, account, base);
   } else {
     device.logEvent('foreground');
@@ -110,7 +120,7 @@ function submitRecordForm(
   base: LifeRecord,
 ): void {
   device.openRecord = null;
-  const submit = device.world.random.getBoolean(0.72)
+  const submit = device.world.random.getBoolean(0.8)
     ? editRecord
     : deleteRecord;
   submit(device, account, base);
@@ -144,7 +154,7 @@ export function resolveFailedItem(device: Device, account: Account): void {
   const isDelete = item.action === 'delete';
   const savedFields = isDelete
     ? undefined
-    : device.model.findSavedFields(title);
+    : device.world.model.findSavedFields(title);
   device.logEvent(`${item.status}.${resolution}`, `${recordId} ${title}`);
 
   if (resolution === 'edit') {

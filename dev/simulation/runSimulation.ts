@@ -3,7 +3,6 @@ import {type Credentials, SampleAccount} from '../sampleData/SampleAccount';
 import {checkFinalState} from './checkFinalState';
 import {Device} from './Device';
 import {environmentActions} from './environmentActions';
-import {Model} from './Model';
 import {listFailedItems, resolveFailedItem} from './recordActions';
 import type {ServerUnderTest} from './ServerUnderTest';
 import {dismissOverlay, restoreSession, runUserAction} from './userActions';
@@ -119,9 +118,8 @@ export async function runSimulation(
   stepCount = DEFAULT_STEP_COUNT,
 ): Promise<SimulationResult> {
   const world = new World(seed, server);
-  const model = new Model();
   const credentials = {loginId: `seed_${seed}`, password: 'acorn2harvest'};
-  const devices = DEVICE_NAMES.map(name => new Device(name, world, model));
+  const devices = DEVICE_NAMES.map(name => new Device(name, world));
 
   await world.queue.advanceTime(ROUND_DURATION_MS);
   const firstDevice = devices[0]!;
@@ -139,7 +137,7 @@ export async function runSimulation(
       credentials,
       server.adapter,
     );
-    await checkFinalState(world, model, devices, client);
+    await checkFinalState(world, devices, client);
   }
   return world;
 }

@@ -86,6 +86,8 @@ export function restoreSession(device: Device, credentials: Credentials): void {
     device.runAction(() => session.retryRestore());
   } else if (!device.isBusy && status === 'signedOut') {
     device.logEvent('signIn');
+    // The sign-in screen asks for a connection.
+    device.process.network.setOnline(true);
     device.runAction(() => auth.signIn(credentials));
   }
 }
