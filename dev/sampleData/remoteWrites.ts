@@ -1,8 +1,8 @@
 import {toLocalDate} from '../../src/domain/dates';
 import type {LifeRecord, RecordFields} from '../../src/domain/types';
 import {getRecordFields} from '../../src/services/records/getRecordFields';
-import {FakeClock} from '../fakes/FakeClock';
 import {createUuid} from '../fakes/createUuid';
+import {FakeClock} from '../fakes/FakeClock';
 import type {SampleAccount} from './SampleAccount';
 
 /** Uploads Everyday records, dated today unless stated, and marks their unlocks seen. */

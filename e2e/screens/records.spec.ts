@@ -1,7 +1,6 @@
 import {fillAccount} from '../../dev/sampleData/createSampleAccounts';
 import {addRemoteRecords} from '../../dev/sampleData/remoteWrites';
 import {
-  getPastDate,
   launchOnRecord,
   openCalendar,
   openRecordMenu,
@@ -60,47 +59,47 @@ test('records during the first download', async ({
   await captureScreen('records-downloading');
 });
 
-test('records of a filled account', async ({
-  account,
-  captureScreen,
-  credentials,
-  language,
-  phone,
-  server,
-  t,
-}) => {
-  const title = language === 'ko' ? '한강 달리기' : 'Han River run';
-  await fillAccount(server.url, account, {
-    recordCount: 40,
-    language,
-    getVisits: () => [],
+test.describe('a filled account', () => {
+  const titleByLanguage = {en: 'Han River run', ko: '한강 달리기'};
+
+  test.beforeEach(async ({account, credentials, language, phone, server}) => {
+    const title = titleByLanguage[language];
+    await fillAccount(server.url, account, {
+      recordCount: 40,
+      language,
+      getVisits: () => [],
+    });
+    await addRemoteRecords(account, [
+      {title, categoryId: 'exercise', distanceKm: 42.195},
+    ]);
+    await launchOnRecord(phone, credentials, title);
   });
-  await addRemoteRecords(account, [
-    {title, categoryId: 'exercise', distanceKm: 42.195, date: getPastDate(0)},
-  ]);
-  await launchOnRecord(phone, credentials, title);
-  await captureScreen('records-list');
 
-  await swipeRowLeft(phone, title);
-  await expect(phone.getButton(t('common.delete'))).toBeVisible();
-  await captureScreen('records-swiped');
+  test('list and row actions', async ({captureScreen, language, phone, t}) => {
+    await captureScreen('records-list');
 
-  await phone.getButton(t('common.delete')).click();
-  await captureScreen('records-delete');
-  await phone.getButton(t('common.cancel')).click();
+    await swipeRowLeft(phone, titleByLanguage[language]);
+    await expect(phone.getButton(t('common.delete'))).toBeVisible();
+    await captureScreen('records-swiped');
 
-  await openRecordMenu(phone, t, title);
-  await captureScreen('records-menu');
-  await phone.getButton(t('common.close')).click();
+    await phone.getButton(t('common.delete')).click();
+    await captureScreen('records-delete');
+    await phone.getButton(t('common.cancel')).click();
 
-  await openCalendar(phone, t);
-  await captureScreen('records-calendar');
+    await openRecordMenu(phone, t, titleByLanguage[language]);
+    await captureScreen('records-menu');
+  });
 
-  const searchBox = await openSearch(phone, t);
-  await searchBox.fill(language === 'ko' ? '달리' : 'run');
-  await captureScreen('records-search');
+  test('calendar and search', async ({captureScreen, language, phone, t}) => {
+    await openCalendar(phone, t);
+    await captureScreen('records-calendar');
 
-  await searchBox.fill('zzz');
-  await expect(phone.getText(t('records.search.noResults'))).toBeVisible();
-  await captureScreen('records-search-empty');
+    const searchBox = await openSearch(phone, t);
+    await searchBox.fill(language === 'ko' ? '달리' : 'run');
+    await captureScreen('records-search');
+
+    await searchBox.fill('zzz');
+    await expect(phone.getText(t('records.search.noResults'))).toBeVisible();
+    await captureScreen('records-search-empty');
+  });
 });

@@ -1,8 +1,8 @@
 import type {Locator} from '@playwright/test';
 import type {TFunction} from 'i18next';
 import escapeRegExp from 'lodash-es/escapeRegExp';
-import {addCalendarDays, toLocalDate} from '../../src/domain/dates';
 import {FakeClock} from '../../dev/fakes/FakeClock';
+import {addCalendarDays, toLocalDate} from '../../src/domain/dates';
 import type {LaunchOptions, Phone} from './Phone';
 import {
   fillRecordForm,

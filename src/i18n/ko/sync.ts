@@ -70,7 +70,7 @@ export const sync: typeof english = {
   deleteConflict: {
     title: '그래도 삭제할까요?',
     message: '여기서 삭제한 기록이 다른 기기에서 수정됐어요.',
-    keep: '기록 남기기',
+    keep: '삭제하지 않기',
     delete: '그래도 삭제',
   },
   deletedElsewhere: {
@@ -85,7 +85,7 @@ export const sync: typeof english = {
     lostEdit: '수정한 내용은 사라지고 기록은 원래대로 돌아가요.',
   },
   done: {
-    kept: '기록을 남겼어요',
+    kept: '선택한 내용으로 남겼어요',
     keptBoth: '두 기록을 모두 남겼어요',
     savedAsNew: '새 기록으로 저장했어요',
     discarded: '변경 내용을 버렸어요',
