@@ -2,6 +2,7 @@ import {expect, type Locator} from '@playwright/test';
 import type {TFunction} from 'i18next';
 import type {Credentials} from '../../dev/sampleData/SampleAccount';
 import type {Phone} from './Phone';
+import {logRecord} from './recordFormActions';
 
 const RECOVERY_CODE_PATTERN = /^\w{4}(-\w{4}){4}$/;
 
@@ -88,4 +89,18 @@ export async function signOut(phone: Phone, t: TFunction): Promise<void> {
     .getByRole('button', {name, exact: true})
     .click();
   await expect(phone.getButton(t('auth.methods.password'))).toBeVisible();
+}
+
+/** Finishes the first download, goes offline and logs Everyday records. Only the last may unlock an entry. */
+export async function logOfflineRecords(
+  phone: Phone,
+  t: TFunction,
+  titles: string[],
+): Promise<void> {
+  await phone.openTab('settings');
+  await expect(phone.getText(t('settings.sync.synced'))).toBeVisible();
+  await phone.setDeviceState({isOnline: false});
+  for (const title of titles) {
+    await logRecord(phone, t, {title});
+  }
 }

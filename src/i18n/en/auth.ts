@@ -24,7 +24,7 @@ export const auth = {
   },
   modes: {
     label: 'Sign in or sign up',
-    signIn: {tab: 'Sign in', title: 'Welcome back', submit: 'Sign in'},
+    signIn: {tab: 'Sign in', title: 'Open your book', submit: 'Sign in'},
     signUp: {
       tab: 'Sign up',
       title: 'Start your book',

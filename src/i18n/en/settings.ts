@@ -67,16 +67,16 @@ export const settings = {
   deleteAccount: {
     title: 'Delete account',
     heading: "This can't be undone",
-    message: 'Your account is erased from our server and your phones, with:',
+    message: 'Your account and everything in it will be erased from our server and your phones.',
     exportFirst: 'Export a copy first',
     confirmationLabel: 'Type {{word}} to confirm',
     confirmationMismatch: 'Type {{word}} in capital letters.',
     submit: 'Delete for good',
   },
   contents: {
-    records: 'Records',
-    unlocks: 'Achievements',
-    visits: 'Districts',
+    records_one: 'Record', records_other: 'Records',
+    unlocks_one: 'Achievement', unlocks_other: 'Achievements',
+    visits_one: 'District', visits_other: 'Districts',
   },
   export: {
     label: 'Export',
@@ -123,7 +123,7 @@ export const settings = {
     logos: {
       name: 'Sign-in logos',
       description:
-        'Simple Icons and SVG Logos by Gil Barbara · CC0-1.0. The marks belong to Kakao, Google and Apple.',
+        'Simple Icons and SVG Logos by Gil Barbara (CC0). The marks belong to Kakao, Google and Apple.',
     },
   },
 };

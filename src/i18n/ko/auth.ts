@@ -28,7 +28,7 @@ export const auth: typeof english = {
   },
   modes: {
     label: '로그인 또는 회원가입',
-    signIn: {tab: '로그인', title: '다시 만나 반가워요', submit: '로그인'},
+    signIn: {tab: '로그인', title: '내 도감 열기', submit: '로그인'},
     signUp: {tab: '회원가입', title: '내 도감 만들기', submit: '가입하기'},
   },
   loginId: {

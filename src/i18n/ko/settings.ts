@@ -73,7 +73,8 @@ export const settings: typeof english = {
     confirmationMismatch: '영문 대문자로 입력해 주세요: {{word}}',
     submit: '탈퇴하기',
   },
-  contents: {records: '기록', unlocks: '업적', visits: '지역'},
+  contents: {
+records_one: '기록', records_other: '기록', unlocks_one: '업적', unlocks_other: '업적', visits_one: '지역', visits_other: '지역'},
   export: {
     label: '내보내기',
     description: 'JSON 또는 CSV 파일로 저장',
@@ -114,7 +115,7 @@ export const settings: typeof english = {
     logos: {
       name: '로그인 로고',
       description:
-        'Simple Icons, Gil Barbara의 SVG Logos · CC0-1.0. 상표권은 카카오, Google, Apple에 있어요.',
+        'Simple Icons, Gil Barbara의 SVG Logos(CC0). 상표권은 카카오, Google, Apple에 있어요.',
     },
   },
 };

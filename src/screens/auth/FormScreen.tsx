@@ -4,6 +4,7 @@ import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import type {FormSubmission} from './useAccountForm';
+import {useFocusedInputScroll} from './useFocusedInputScroll';
 
 interface FormScreenProps {
   title: string;
@@ -21,6 +22,7 @@ export function FormScreen({
   submitVariant,
   children,
 }: FormScreenProps): ReactElement {
+  const scrollRefs = useFocusedInputScroll();
   return (
     <Screen
       header={{title}}
@@ -35,7 +37,7 @@ export function FormScreen({
           />
         </>
       }>
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollContent {...scrollRefs}>{children}</ScrollContent>
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function AccountContents(): ReactElement {
             {isDownloaded ? formatNumber(counts[kind]) : UNKNOWN_COUNT}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {t(`settings.contents.${kind}`)}
+            {t(`settings.contents.${kind}`, {count: counts[kind]})}
           </AppText>
         </View>
       ))}

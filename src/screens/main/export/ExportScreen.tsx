@@ -11,6 +11,7 @@ import {
   useDownloadProgress,
   type DownloadProgress,
 } from '../../../context/useSyncStatus';
+import {SceneIntro} from '../../auth/SceneIntro';
 import {AccountContents} from '../account/AccountContents';
 import {useExport} from './useExport';
 
@@ -28,6 +29,7 @@ export function ExportScreen(): ReactElement {
           <IncompleteDownloadNotice {...progress} />
         ) : (
           <Card>
+            <SceneIntro scene="sceneRecords" />
             <AccountContents />
             <AppText variant="caption" color="textSecondary" isCentered>
               {t('settings.export.message')}
