@@ -67,16 +67,20 @@ export const settings = {
   deleteAccount: {
     title: 'Delete account',
     heading: "This can't be undone",
-    message: 'Your account and everything in it will be erased from our server and your phones.',
+    message:
+      'Your account and everything in it will be erased from our server and your phones.',
     exportFirst: 'Export a copy first',
     confirmationLabel: 'Type {{word}} to confirm',
     confirmationMismatch: 'Type {{word}} in capital letters.',
     submit: 'Delete for good',
   },
   contents: {
-    records_one: 'Record', records_other: 'Records',
-    unlocks_one: 'Achievement', unlocks_other: 'Achievements',
-    visits_one: 'District', visits_other: 'Districts',
+    records_one: 'Record',
+    records_other: 'Records',
+    unlocks_one: 'Achievement',
+    unlocks_other: 'Achievements',
+    visits_one: 'District',
+    visits_other: 'Districts',
   },
   export: {
     label: 'Export',

@@ -74,7 +74,13 @@ export const settings: typeof english = {
     submit: '탈퇴하기',
   },
   contents: {
-records_one: '기록', records_other: '기록', unlocks_one: '업적', unlocks_other: '업적', visits_one: '지역', visits_other: '지역'},
+    records_one: '기록',
+    records_other: '기록',
+    unlocks_one: '업적',
+    unlocks_other: '업적',
+    visits_one: '지역',
+    visits_other: '지역',
+  },
   export: {
     label: '내보내기',
     description: 'JSON 또는 CSV 파일로 저장',
