@@ -61,7 +61,7 @@ test('new record', async ({captureScreen, language, page, phone, t}) => {
   await captureScreen('record-discard');
 });
 
-test('qualification picker', async ({captureScreen, page, phone, t}) => {
+test('chosen qualification', async ({captureScreen, phone, t}) => {
   await openNewRecord(phone, t);
   await fillRecordForm(phone, t, {
     categoryId: 'qualification',
@@ -71,8 +71,12 @@ test('qualification picker', async ({captureScreen, page, phone, t}) => {
 
   await searchPicker(phone, t, '정보처리');
   await captureScreen('qualification-results');
+});
 
-  await phone.getButton(t('recordForm.picker.clear')).click();
+test('qualification picker', async ({captureScreen, page, phone, t}) => {
+  await openNewRecord(phone, t);
+  await fillRecordForm(phone, t, {categoryId: 'qualification'});
+  await getSelectField(phone, t, 'qualificationCode').click();
   await expect(page.getByRole('radio').nth(10)).toBeAttached();
   await captureScreen('qualification-list');
 

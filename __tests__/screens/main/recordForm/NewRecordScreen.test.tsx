@@ -8,6 +8,7 @@ import {
   typeText,
 } from '../../../support/recordFormActions';
 import {flushPromises, pressButton} from '../../../support/renderApp';
+import {dismissUnlocks} from '../../../support/unlockActions';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -29,6 +30,7 @@ describe('saving', () => {
     typeText('Note (optional)', ' Windy ');
 
     await pressButton('Save');
+    await dismissUnlocks();
 
     expect(await account.listRecords()).toMatchObject([
       {
@@ -106,14 +108,12 @@ describe('saving', () => {
     await pressButton('Mon 4 Jan 2027');
 
     await pressButton('Save and add another');
+    await dismissUnlocks();
 
-    const options = {includeHiddenElements: true};
-    expect(screen.getByLabelText('Category: Travel', options)).toBeTruthy();
-    expect(screen.getByLabelText('Date: 4 Jan 2027', options)).toBeTruthy();
-    expect(screen.getByLabelText('Title', options)).toHaveDisplayValue('');
-    expect(
-      screen.getByRole('checkbox', {name: 'Camping', ...options}),
-    ).not.toBeChecked();
+    expect(screen.getByLabelText('Category: Travel')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Date: 4 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+    expect(screen.getByRole('checkbox', {name: 'Camping'})).not.toBeChecked();
   });
 });
 

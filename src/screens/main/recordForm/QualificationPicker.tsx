@@ -128,7 +128,7 @@ export function QualificationPicker({
           )
         }
         initialNumToRender={12}
-        windowSize={7}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         style={styles.list}

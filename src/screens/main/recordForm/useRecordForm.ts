@@ -56,6 +56,13 @@ const resolveDraft: Resolver<
     : {values: {}, errors: mapValues(result.errors, type => ({type: type!}))};
 };
 
+/** The second callback runs after the frame of the first has been drawn. */
+function waitForPaint(): Promise<unknown> {
+  return new Promise(resolve =>
+    requestAnimationFrame(() => requestAnimationFrame(resolve)),
+  );
+}
+
 export function useRecordForm({
   initialFields,
   storedDate,
@@ -63,7 +70,7 @@ export function useRecordForm({
 }: RecordFormOptions): RecordForm {
   const {t} = useTranslation();
   const today = useToday();
-  const {data} = useAccount();
+  const {data, unlockQueue} = useAccount();
   const showToast = useToast();
   const [defaultValues] = useState(() =>
     createRecordDraft({...initialFields, date: initialFields?.date ?? today}),
@@ -109,9 +116,12 @@ export function useRecordForm({
       setLocked(false);
       return false;
     }
-    // After an unlock, the overlay is the confirmation.
     if (data.state.unlockedIds.size === previousUnlockCount) {
       showToast(message);
+    } else {
+      // Closing or clearing the form first would delay the overlay's first frame.
+      await unlockQueue.refresh();
+      await waitForPaint();
     }
     return true;
   }
