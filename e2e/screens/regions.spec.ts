@@ -20,6 +20,7 @@ const pastVisits = [
   ...district,
   firstVisitedOn: addCalendarDays(getToday(), 9 * index - 50),
 }));
+const jongno = {province: '서울특별시', district: '종로구'};
 const granted = {locationPermission: 'granted'} as const;
 
 // The celebration and the locating state end on timeouts, which a capture can outlast.
@@ -63,7 +64,7 @@ test('primer, empty tab and permission states', async ({
   await captureScreen('regions-denied-in-book');
 });
 
-test('provinces and successful checks', async ({
+test('provinces and a check in flight', async ({
   account,
   captureScreen,
   credentials,
@@ -90,9 +91,17 @@ test('provinces and successful checks', async ({
   await getCheckButton(phone, t).click();
   await expect(phone.getText(t('regions.check.locating'))).toBeVisible();
   await captureScreen('regions-locating');
+});
 
-  await phone.setDeviceState({coordinates: locationPresets.gyeongbokgung});
-  await phone.restart();
+test('repeated checks', async ({
+  account,
+  captureScreen,
+  credentials,
+  phone,
+  t,
+}) => {
+  await addSeenVisits(account, [jongno]);
+  await phone.launch({credentials, deviceState: granted});
   await phone.openTab('regions');
   await getCheckButton(phone, t).click();
   await expect(
@@ -100,8 +109,12 @@ test('provinces and successful checks', async ({
   ).toBeVisible();
   await captureScreen('regions-visited');
 
-  await phone.restart();
-  await phone.openTab('regions');
+  // The phone's cooldown ends, and another device of the account starts the next one.
+  await phone.setDeviceState({clockOffsetMs: 60_000});
+  await account.http.post('/regions/check?source=manual', {
+    ...jongno,
+    checkedOn: getToday(),
+  });
   await getCheckButton(phone, t).click();
   await expect(
     phone.getText(t('regions.outcomes.rateLimited.title')),
