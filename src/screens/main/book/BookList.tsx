@@ -4,12 +4,12 @@ import {memo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {ChipTabs} from '../../../components/ChipTabs';
+import {useRefreshControl} from '../../../components/useRefreshControl';
 import type {Book} from '../../../context/useBook';
 import {categories} from '../../../domain/catalog';
 import type {CategoryId} from '../../../domain/types';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {spacing} from '../../../theme/metrics';
-import {useRefreshControl} from '../records/useRefreshControl';
 import {BookOverview} from './BookOverview';
 import {CategoryCards} from './CategoryCards';
 

@@ -7,6 +7,7 @@ import {MonthCalendar} from '../../../components/calendar/MonthCalendar';
 import {Card} from '../../../components/Card';
 import {FloatingAddButton} from '../../../components/FloatingAddButton';
 import {TextButton} from '../../../components/TextButton';
+import {useFirstDownload} from '../../../context/useFirstDownload';
 import {getMonth} from '../../../domain/dates';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
@@ -14,7 +15,6 @@ import {spacing} from '../../../theme/metrics';
 import {describeDate} from './describeRecord';
 import {RecordList} from './RecordList';
 import {useCalendar} from './useCalendar';
-import {useFirstDownload} from './useFirstDownload';
 
 export const CalendarView = memo(function CalendarView({
   records,

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {DownloadNotice} from '../../../components/DownloadNotice';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {TextButton} from '../../../components/TextButton';
 import {CalendarView} from './CalendarView';
-import {DownloadNotice} from './DownloadNotice';
 import {FailureNotice} from './FailureNotice';
 import {ListView} from './ListView';
 import {SearchView} from './SearchView';

@@ -1,7 +1,7 @@
+import sum from 'lodash-es/sum';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import sum from 'lodash-es/sum';
 import {recordCategories} from '../../../domain/catalog';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {ChartBar, StackedBarChartProps} from './StackedBarChart';

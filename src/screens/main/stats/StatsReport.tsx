@@ -11,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import {ChipTabs} from '../../../components/ChipTabs';
 import {ScrollContent} from '../../../components/ScrollContent';
+import {useRefreshControl} from '../../../components/useRefreshControl';
 import {useToday} from '../../../context/useToday';
 import {
   computeStatistics,
@@ -19,9 +20,8 @@ import {
   type Period,
 } from '../../../domain/statistics';
 import {spacing} from '../../../theme/metrics';
-import {useRefreshControl} from '../records/useRefreshControl';
-import {HeatMapCard} from './HeatMapCard';
 import {MonthlyChartCard, YearlyChartCard} from './chartCards';
+import {HeatMapCard} from './HeatMapCard';
 import {TimelineCard} from './TimelineCard';
 import {TotalsCard} from './TotalsCard';
 

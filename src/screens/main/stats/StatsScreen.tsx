@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {DownloadNotice} from '../../../components/DownloadNotice';
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {useDownloadProgress} from '../../../context/useSyncStatus';
-import {DownloadNotice} from '../records/DownloadNotice';
 import {NoRecords} from '../records/NoRecords';
 import {StatsReport} from './StatsReport';
 import {useHistory} from './useHistory';

@@ -1,10 +1,10 @@
 import {useStore} from 'zustand';
-import {useAccount} from '../../../context/useAccount';
-import {useIsOnline} from '../../../context/useIsOnline';
+import {useAccount} from './useAccount';
+import {useIsOnline} from './useIsOnline';
 import {
   useDownloadProgress,
   type DownloadProgress,
-} from '../../../context/useSyncStatus';
+} from './useSyncStatus';
 
 export interface FirstDownload extends DownloadProgress {
   /** True while the device is offline or the latest sync pass failed. */

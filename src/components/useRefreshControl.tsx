@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, type RefreshControlProps} from 'react-native';
-import {useToast} from '../../../components/Toast';
-import {useAccount} from '../../../context/useAccount';
-import {useRefresh} from '../../../context/useSyncStatus';
-import {describeErrorCode} from '../../../i18n/describeError';
-import {useColors} from '../../../theme/themes';
+import {useAccount} from '../context/useAccount';
+import {useRefresh} from '../context/useSyncStatus';
+import {describeErrorCode} from '../i18n/describeError';
+import {useColors} from '../theme/themes';
+import {useToast} from './Toast';
 
 /** A list's pull-to-refresh, which reports a failed sync pass. */
 export function useRefreshControl(): ReactElement<RefreshControlProps> {

@@ -2,10 +2,10 @@ import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {ProgressBar} from '../../../components/ProgressBar';
-import {spacing} from '../../../theme/metrics';
-import {useFirstDownload} from './useFirstDownload';
+import {useFirstDownload} from '../context/useFirstDownload';
+import {spacing} from '../theme/metrics';
+import {AppText} from './AppText';
+import {ProgressBar} from './ProgressBar';
 
 /** The progress of the first download, shown once its size is known. */
 export function DownloadNotice(): ReactElement | null {
