@@ -40,6 +40,8 @@ export class SessionService {
   private readonly mutex = new Mutex();
   private tokenIssuedAt = 0;
   private isStopped = false;
+  private expiryDeferralCount = 0;
+  private expiredApi: AccountApi | null = null;
 
   constructor(private readonly dependencies: SessionDependencies) {}
 
@@ -110,7 +112,11 @@ export class SessionService {
   }
 
   /** Ends the session of `api` because the server no longer accepts it. Only a deletion erases the data. */
-  endSession(api: AccountApi, isAccountDeleted: boolean): Promise<void> {
+  async endSession(api: AccountApi, isAccountDeleted: boolean): Promise<void> {
+    if (!isAccountDeleted && this.expiryDeferralCount > 0) {
+      this.expiredApi = api;
+      return;
+    }
     return this.mutex.runExclusive(async () => {
       const {signedIn} = this;
       if (signedIn?.account.api !== api || this.isStopped) {
@@ -130,6 +136,17 @@ export class SessionService {
         });
       }
     });
+  }
+
+  /** Keeps an expired session's screens open, so that typed text can still be saved, until the returned function is called. */
+  deferExpiry(): () => void {
+    this.expiryDeferralCount += 1;
+    return () => {
+      this.expiryDeferralCount -= 1;
+      if (this.expiredApi) {
+        void this.endSession(this.expiredApi, false);
+      }
+    };
   }
 
   setPendingRecoveryCode(pendingRecoveryCode: string | null): void {

@@ -4,6 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useRef, useState} from 'react';
+import {useExpiryDeferral} from '../../../context/useExpiryDeferral';
 
 export interface DiscardGuard {
   isPrompting: boolean;
@@ -18,6 +19,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const isClosingRef = useRef(false);
 
+  useExpiryDeferral();
   usePreventRemove(isDirty, ({data: {action}}) => {
     if (isClosingRef.current) {
       navigation.dispatch(action);
