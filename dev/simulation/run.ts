@@ -85,6 +85,10 @@ async function main(options: Options): Promise<void> {
     return runSeeds(options, createMemoryServerUnderTest);
   }
   const realServer = await startRealServer();
+  // Stopping the server fails the next request, which ends the run with its database dropped.
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void realServer.stop());
+  }
   try {
     const server = createRealServerUnderTest([
       realServer.url,
