@@ -1,16 +1,19 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FormScreen} from '../../components/accountForm/FormScreen';
+import {
+  LoginIdField,
+  normalizeLoginId,
+} from '../../components/accountForm/LoginIdField';
+import {PasswordField} from '../../components/accountForm/PasswordField';
+import {useAccountForm} from '../../components/accountForm/useAccountForm';
 import {Card} from '../../components/Card';
+import {SceneIntro} from '../../components/SceneIntro';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {TextButton} from '../../components/TextButton';
 import {useServices} from '../../context/useServices';
 import type {StackScreenProps} from '../../navigation/types';
 import type {Credentials} from '../../services/api/AuthApi';
-import {FormScreen} from './FormScreen';
-import {LoginIdField, normalizeLoginId} from './LoginIdField';
-import {PasswordField} from './PasswordField';
-import {SceneIntro} from './SceneIntro';
-import {useAccountForm} from './useAccountForm';
 import {useMissingCodeWarning} from './useMissingCodeWarning';
 import {useSignedOutReason} from './useSignedOutReason';
 

@@ -1,16 +1,19 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {CredentialField} from '../../components/accountForm/CredentialField';
+import {FormScreen} from '../../components/accountForm/FormScreen';
+import {
+  LoginIdField,
+  normalizeLoginId,
+} from '../../components/accountForm/LoginIdField';
+import {PasswordField} from '../../components/accountForm/PasswordField';
+import {useAccountForm} from '../../components/accountForm/useAccountForm';
 import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
+import {SceneIntro} from '../../components/SceneIntro';
 import {useServices} from '../../context/useServices';
 import type {StackScreenProps} from '../../navigation/types';
 import type {Recovery} from '../../services/api/AuthApi';
-import {CredentialField} from './CredentialField';
-import {FormScreen} from './FormScreen';
-import {LoginIdField, normalizeLoginId} from './LoginIdField';
-import {PasswordField} from './PasswordField';
-import {SceneIntro} from './SceneIntro';
-import {useAccountForm} from './useAccountForm';
 import {useMissingCodeWarning} from './useMissingCodeWarning';
 
 export function RecoverAccountScreen({

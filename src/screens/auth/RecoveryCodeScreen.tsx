@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {Modal, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
+import {SceneIntro} from '../../components/SceneIntro';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useServices} from '../../context/useServices';
 import {RecoveryCodeCard} from './RecoveryCodeCard';
-import {SceneIntro} from './SceneIntro';
 
 /** Covers the app until the code is acknowledged. Android back only shows a reminder, since the code cannot be shown again. */
 export function RecoveryCodeScreen({

@@ -6,12 +6,12 @@ import {FlatPressable} from '../../components/FlatPressable';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
+import {usePrivacyPolicy} from '../../components/usePrivacyPolicy';
 import type {StackScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme/metrics';
 import {SignedOutNotice} from './SignedOutNotice';
 import {SignInButton} from './SignInButton';
 import {SignInHero} from './SignInHero';
-import {usePrivacyPolicy} from './usePrivacyPolicy';
 import {useProviderSignIn} from './useProviderSignIn';
 import {useSignedOutReason} from './useSignedOutReason';
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../context/useServices';
 import {describeError} from '../../i18n/describeError';
 import type {ProviderName} from '../../platform/identity/IdentityProvider';
-import {useAsyncAction} from './useAsyncAction';
+import {useAsyncAction} from '../../utils/useAsyncAction';
 
 interface ProviderSignIn {
   activeProvider: ProviderName | null;

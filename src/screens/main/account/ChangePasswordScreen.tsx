@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FormScreen} from '../../../components/accountForm/FormScreen';
+import {PasswordField} from '../../../components/accountForm/PasswordField';
+import {useAccountForm} from '../../../components/accountForm/useAccountForm';
 import {Card} from '../../../components/Card';
+import {SceneIntro} from '../../../components/SceneIntro';
 import {useToast} from '../../../components/Toast';
 import {useServices} from '../../../context/useServices';
-import {FormScreen} from '../../auth/FormScreen';
-import {PasswordField} from '../../auth/PasswordField';
-import {SceneIntro} from '../../auth/SceneIntro';
-import {useAccountForm} from '../../auth/useAccountForm';
 import {useCloseAfterRecoveryCode} from './useCloseAfterRecoveryCode';
 
 export function ChangePasswordScreen(): ReactElement {

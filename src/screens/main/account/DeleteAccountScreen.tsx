@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {AccountContents} from '../../../components/AccountContents';
+import {CredentialField} from '../../../components/accountForm/CredentialField';
+import {FormScreen} from '../../../components/accountForm/FormScreen';
+import {useAccountForm} from '../../../components/accountForm/useAccountForm';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
+import {SceneIntro} from '../../../components/SceneIntro';
 import {useServices} from '../../../context/useServices';
 import type {StackScreenProps} from '../../../navigation/types';
-import {CredentialField} from '../../auth/CredentialField';
-import {FormScreen} from '../../auth/FormScreen';
-import {SceneIntro} from '../../auth/SceneIntro';
-import {useAccountForm} from '../../auth/useAccountForm';
-import {AccountContents} from './AccountContents';
 
 /** The same in every language. */
 const CONFIRMATION_WORD = 'DELETE';

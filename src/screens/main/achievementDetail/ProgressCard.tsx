@@ -11,8 +11,8 @@ import {useToday} from '../../../context/useToday';
 import type {Achievement, Rule} from '../../../domain/catalog';
 import {getProgress} from '../../../domain/rules';
 import {hasRecordOn} from '../../../domain/streak';
+import {describeProgress} from '../../../i18n/describeProgress';
 import {useFormatter} from '../../../i18n/useFormatter';
-import {describeProgress} from '../book/describeProgress';
 
 const remainingKeyByRuleKind = {
   recordCount: 'recordCount',

@@ -10,9 +10,9 @@ import {useRecord} from '../../../context/useRecords';
 import {useDownloadProgress} from '../../../context/useSyncStatus';
 import {useVisits} from '../../../context/useVisits';
 import type {LifeRecord, Visit} from '../../../domain/types';
+import {describeDistrict} from '../../../i18n/describeDistrict';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {LocalUnlock} from '../../../services/account/accountState';
-import {describeDistrict} from '../regions/districtNames';
 import {DetailRow} from './DetailRow';
 
 /** When an entry was unlocked, and by which record or district. */

@@ -3,6 +3,7 @@ import {useDeferredValue, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {FirstLoadState} from '../../../components/FirstLoadState';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
@@ -10,7 +11,6 @@ import {Sprite} from '../../../components/Sprite';
 import {useBook} from '../../../context/useBook';
 import {spacing} from '../../../theme/metrics';
 import {BookList} from './BookList';
-import {FirstLoadState} from './FirstLoadState';
 
 export function BookScreen(): ReactElement {
   const {t} = useTranslation();

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {RegionCheckPanel} from '../../../components/regionCheck/RegionCheckPanel';
 import type {Book} from '../../../context/useBook';
 import {useToday} from '../../../context/useToday';
 import {getCategoryName, listAchievements} from '../../../domain/catalog';
@@ -11,7 +12,6 @@ import type {CategoryId} from '../../../domain/types';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {spacing} from '../../../theme/metrics';
 import {maxFontScale} from '../../../theme/typography';
-import {RegionCheckPanel} from '../regions/RegionCheckPanel';
 import {Slot} from './Slot';
 import {getSlotState} from './slotState';
 

@@ -8,9 +8,9 @@ import {FlatPressable} from '../../../components/FlatPressable';
 import {Icon} from '../../../components/Icon';
 import {ProgressBar} from '../../../components/ProgressBar';
 import type {Achievement} from '../../../domain/catalog';
+import {describeProgress} from '../../../i18n/describeProgress';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {spacing} from '../../../theme/metrics';
-import {describeProgress} from './describeProgress';
 import type {SlotState} from './slotState';
 
 interface SlotProps extends SlotState {

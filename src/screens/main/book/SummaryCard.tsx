@@ -15,9 +15,9 @@ import {
   findClosestAchievement,
   type AchievementProgress,
 } from '../../../domain/rules';
+import {describeProgress} from '../../../i18n/describeProgress';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {spacing} from '../../../theme/metrics';
-import {describeProgress} from './describeProgress';
 
 /** The "n / 59" counter and the entry that is closest to unlocking. */
 export function SummaryCard({book}: {book: Book}): ReactElement {

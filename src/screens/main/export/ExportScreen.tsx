@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AccountContents} from '../../../components/AccountContents';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
 import {ProgressBar} from '../../../components/ProgressBar';
+import {SceneIntro} from '../../../components/SceneIntro';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {
   useDownloadProgress,
   type DownloadProgress,
 } from '../../../context/useSyncStatus';
-import {SceneIntro} from '../../auth/SceneIntro';
-import {AccountContents} from '../account/AccountContents';
 import {useExport} from './useExport';
 
 const FORMATS = ['json', 'csv'] as const;

@@ -7,7 +7,7 @@ import {
   type ExportFile,
 } from '../../../domain/export';
 import {useFormatter} from '../../../i18n/useFormatter';
-import {useAsyncAction} from '../../auth/useAsyncAction';
+import {useAsyncAction} from '../../../utils/useAsyncAction';
 
 export type ExportFormat = 'json' | 'csv';
 

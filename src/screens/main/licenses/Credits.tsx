@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SettingsGroup} from '../settings/SettingsGroup';
-import {SettingsRow} from '../settings/SettingsRow';
+import {SettingsGroup} from '../../../components/SettingsGroup';
+import {SettingsRow} from '../../../components/SettingsRow';
 import {boundaryNote, fontNote, type LicenseNote} from './licenseNotes';
 
 const credits = [

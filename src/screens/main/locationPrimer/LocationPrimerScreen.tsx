@@ -5,14 +5,14 @@ import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
+import {SceneIntro} from '../../../components/SceneIntro';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {useAccount} from '../../../context/useAccount';
 import {useServices} from '../../../context/useServices';
 import {ignoreServiceError} from '../../../services/errors';
 import {spacing} from '../../../theme/metrics';
-import {SceneIntro} from '../../auth/SceneIntro';
-import {useAsyncAction} from '../../auth/useAsyncAction';
+import {useAsyncAction} from '../../../utils/useAsyncAction';
 
 const facts = [
   {key: 'namesOnly', icon: 'shield'},

@@ -9,10 +9,10 @@ import {FloatingAddButton} from '../../../components/FloatingAddButton';
 import {TextButton} from '../../../components/TextButton';
 import {useFirstDownload} from '../../../context/useFirstDownload';
 import {getMonth} from '../../../domain/dates';
+import {describeDate} from '../../../i18n/describeRecord';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
 import {spacing} from '../../../theme/metrics';
-import {describeDate} from './describeRecord';
 import {RecordList} from './RecordList';
 import {useCalendar} from './useCalendar';
 

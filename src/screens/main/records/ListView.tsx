@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FloatingAddButton} from '../../../components/FloatingAddButton';
+import {NoRecords} from '../../../components/records/NoRecords';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
 import {MonthlyRecordList} from './MonthlyRecordList';
-import {NoRecords} from './NoRecords';
 
 export const ListView = memo(function ListView({
   records,

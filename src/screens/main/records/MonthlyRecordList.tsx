@@ -1,9 +1,9 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToday} from '../../../context/useToday';
+import {describeDate} from '../../../i18n/describeRecord';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
-import {describeDate} from './describeRecord';
 import {groupRecordsByMonth} from './groupRecordsByMonth';
 import {RecordList, type RecordListProps} from './RecordList';
 

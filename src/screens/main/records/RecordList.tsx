@@ -2,12 +2,12 @@ import {useScrollToTop} from '@react-navigation/native';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {SectionList, StyleSheet} from 'react-native';
 import {floatingButtonClearance} from '../../../components/FloatingAddButton';
+import {SectionHeader} from '../../../components/records/SectionHeader';
 import {useRefreshControl} from '../../../components/useRefreshControl';
 import type {LocalDate} from '../../../domain/types';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
 import {RecordRow} from './RecordRow';
 import {RecordSheet} from './RecordSheet';
-import {SectionHeader} from './SectionHeader';
 import {useRecordActions} from './useRecordActions';
 import {useSwipeGroup} from './useSwipeGroup';
 

@@ -3,12 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FlatPressable} from '../../../components/FlatPressable';
 import {IconButton} from '../../../components/IconButton';
+import {
+  CardSegment,
+  type SegmentPosition,
+} from '../../../components/records/CardSegment';
+import {RecordSummary} from '../../../components/records/RecordSummary';
+import {describeRecordDetails} from '../../../i18n/describeRecord';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
-import {CardSegment, type SegmentPosition} from './CardSegment';
-import {describeRecordDetails} from './describeRecord';
 import {RecordMarks} from './RecordMarks';
-import {RecordSummary} from './RecordSummary';
 import {SwipeActions, type SwipeAction} from './SwipeActions';
 import type {RecordActions} from './useRecordActions';
 import type {SwipeGroup} from './useSwipeGroup';

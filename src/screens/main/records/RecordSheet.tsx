@@ -5,13 +5,13 @@ import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
+import {RecordSummary} from '../../../components/records/RecordSummary';
 import {Sheet} from '../../../components/Sheet';
+import {describeRecordDetails} from '../../../i18n/describeRecord';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
 import {spacing} from '../../../theme/metrics';
-import {describeRecordDetails} from './describeRecord';
 import {MenuItem} from './MenuItem';
-import {RecordSummary} from './RecordSummary';
 import type {RecordActions, RecordSheetState} from './useRecordActions';
 import {useTriggeredAchievements} from './useTriggeredAchievements';
 

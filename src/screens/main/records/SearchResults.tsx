@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {EmptyState} from '../../../components/EmptyState';
+import {NoRecords} from '../../../components/records/NoRecords';
 import {searchRecords} from '../../../domain/recordSearch';
 import type {RecordCategoryId} from '../../../domain/types';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
 import {spacing} from '../../../theme/metrics';
 import {useAnnouncement} from '../../../utils/useAnnouncement';
 import {MonthlyRecordList} from './MonthlyRecordList';
-import {NoRecords} from './NoRecords';
 
 interface SearchResultsProps {
   records: readonly LocalRecord[];

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {useLocalWrite} from '../../../components/useLocalWrite';
 import {useAccount} from '../../../context/useAccount';
 import {useToday} from '../../../context/useToday';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
-import {useLocalWrite} from './useLocalWrite';
 
 export interface RecordSheetState {
   step: 'menu' | 'confirmDelete';

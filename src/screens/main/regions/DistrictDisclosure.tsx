@@ -6,9 +6,9 @@ import {AppText} from '../../../components/AppText';
 import {FlatPressable} from '../../../components/FlatPressable';
 import {Icon} from '../../../components/Icon';
 import type {District} from '../../../domain/catalog';
+import {getDistrictName} from '../../../i18n/describeDistrict';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {spacing} from '../../../theme/metrics';
-import {getDistrictName} from './districtNames';
 
 interface DistrictDisclosureProps {
   districts: District[];

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {pixelUnit} from '../../../theme/metrics';
 import {useColors} from '../../../theme/themes';
-import {useAnimationClock} from '../unlock/useAnimationClock';
+import {useAnimationClock} from '../../../utils/useAnimationClock';
 
 const BOX_SIZE = 72;
 const PARTICLE_SIZE = 2 * pixelUnit;

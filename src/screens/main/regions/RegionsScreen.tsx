@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FirstLoadState} from '../../../components/FirstLoadState';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {useAccountState} from '../../../context/useAccount';
 import type {AccountState} from '../../../services/account/accountState';
-import {FirstLoadState} from '../book/FirstLoadState';
 import {ProvinceList} from './ProvinceList';
 
 /** The visits are pulled after the book, and an account with a region unlock has at least one. */

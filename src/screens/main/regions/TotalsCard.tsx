@@ -5,11 +5,11 @@ import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {ProgressBar} from '../../../components/ProgressBar';
+import {RegionCheckPanel} from '../../../components/regionCheck/RegionCheckPanel';
+import {SceneIntro} from '../../../components/SceneIntro';
 import {useLocationPermission} from '../../../context/useRegionCheck';
 import {districts, provinces} from '../../../domain/catalog';
 import {spacing} from '../../../theme/metrics';
-import {SceneIntro} from '../../auth/SceneIntro';
-import {RegionCheckPanel} from './RegionCheckPanel';
 
 interface TotalsProps {
   districtCount: number;

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {getDistrictName} from '../../../i18n/describeDistrict';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {spacing} from '../../../theme/metrics';
 import {useColors} from '../../../theme/themes';
-import {getDistrictName} from './districtNames';
 import type {DistrictVisit} from './provinceProgress';
 
 interface VisitRowProps {

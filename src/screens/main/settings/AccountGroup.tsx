@@ -5,13 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {PixelFrame} from '../../../components/PixelFrame';
+import {SettingsGroup} from '../../../components/SettingsGroup';
+import {SettingsRow} from '../../../components/SettingsRow';
 import {useSession} from '../../../context/useSession';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {User} from '../../../services/schemas';
 import {spacing} from '../../../theme/metrics';
 import {useColors} from '../../../theme/themes';
-import {SettingsGroup} from './SettingsGroup';
-import {SettingsRow} from './SettingsRow';
 
 export function AccountGroup(): ReactElement | null {
   const {t} = useTranslation();

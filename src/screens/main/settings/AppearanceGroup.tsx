@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {IconName} from '../../../components/Icon';
 import {SegmentedControl} from '../../../components/SegmentedControl';
+import {SettingsGroup} from '../../../components/SettingsGroup';
+import {SettingsRow} from '../../../components/SettingsRow';
+import {useErrorToast} from '../../../components/useErrorToast';
 import {usePreferences} from '../../../context/usePreferences';
 import {useServices} from '../../../context/useServices';
 import {spacing} from '../../../theme/metrics';
-import {SettingsGroup} from './SettingsGroup';
-import {SettingsRow} from './SettingsRow';
-import {useErrorToast} from './useErrorToast';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 const LANGUAGES = ['system', 'ko', 'en'] as const;

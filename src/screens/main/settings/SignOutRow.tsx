@@ -3,10 +3,10 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
+import {SettingsRow} from '../../../components/SettingsRow';
+import {useErrorToast} from '../../../components/useErrorToast';
 import {useServices} from '../../../context/useServices';
 import {useSyncStatus} from '../../../context/useSyncStatus';
-import {SettingsRow} from './SettingsRow';
-import {useErrorToast} from './useErrorToast';
 
 export function SignOutRow(): ReactElement {
   const {t} = useTranslation();

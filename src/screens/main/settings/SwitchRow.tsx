@@ -1,9 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PixelFrame} from '../../../components/PixelFrame';
+import {
+  SettingsRow,
+  type SettingsRowProps,
+} from '../../../components/SettingsRow';
 import {spacing} from '../../../theme/metrics';
 import {useColors} from '../../../theme/themes';
-import {SettingsRow, type SettingsRowProps} from './SettingsRow';
 
 interface SwitchRowProps extends Pick<
   SettingsRowProps,

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {SettingsRow} from '../../../components/SettingsRow';
 import {useIsOnline} from '../../../context/useIsOnline';
 import {useSyncStatus, type SyncStatus} from '../../../context/useSyncStatus';
 import type {ColorName} from '../../../theme/palette';
-import {SettingsRow} from './SettingsRow';
 
 function describeStatus(
   t: TFunction,

@@ -2,16 +2,16 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
+import {SettingsGroup} from '../../../components/SettingsGroup';
 import {useToast} from '../../../components/Toast';
+import {useErrorToast} from '../../../components/useErrorToast';
 import {useAccount} from '../../../context/useAccount';
 import {useNotificationPermission} from '../../../context/useNotificationPermission';
 import {usePreferences} from '../../../context/usePreferences';
 import {useLocationPermission} from '../../../context/useRegionCheck';
 import {useServices} from '../../../context/useServices';
 import {useSettings} from '../../../context/useSettings';
-import {SettingsGroup} from './SettingsGroup';
 import {SwitchRow} from './SwitchRow';
-import {useErrorToast} from './useErrorToast';
 
 export function UnlockingGroup(): ReactElement {
   const {t} = useTranslation();

@@ -3,10 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DownloadNotice} from '../../../components/DownloadNotice';
 import {EmptyState} from '../../../components/EmptyState';
+import {NoRecords} from '../../../components/records/NoRecords';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {useDownloadProgress} from '../../../context/useSyncStatus';
-import {NoRecords} from '../records/NoRecords';
 import {StatsReport} from './StatsReport';
 import {useHistory} from './useHistory';
 

@@ -8,9 +8,9 @@ import {BadgeFrame} from '../../../components/BadgeFrame';
 import {FlatPressable} from '../../../components/FlatPressable';
 import {Icon} from '../../../components/Icon';
 import type {TimelineEntry} from '../../../domain/statistics';
+import {describeDistrict} from '../../../i18n/describeDistrict';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {pixelUnit, spacing} from '../../../theme/metrics';
-import {describeDistrict} from '../regions/districtNames';
 
 const FRAME_CENTER = 30;
 

@@ -2,13 +2,16 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
+import {
+  CardSegment,
+  type SegmentPosition,
+} from '../../../components/records/CardSegment';
+import {RecordSummary} from '../../../components/records/RecordSummary';
 import {Tag} from '../../../components/Tag';
+import {describeRecordDetails} from '../../../i18n/describeRecord';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {PendingItem} from '../../../services/outbox/syncQueueItems';
 import {spacing} from '../../../theme/metrics';
-import {CardSegment, type SegmentPosition} from '../records/CardSegment';
-import {describeRecordDetails} from '../records/describeRecord';
-import {RecordSummary} from '../records/RecordSummary';
 import type {QueueActions} from './useQueueActions';
 
 interface PendingWriteProps extends SegmentPosition {

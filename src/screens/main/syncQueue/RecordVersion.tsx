@@ -5,13 +5,13 @@ import {Text, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {PixelFrame} from '../../../components/PixelFrame';
 import type {RecordFields} from '../../../domain/types';
-import {useFormatter} from '../../../i18n/useFormatter';
-import {spacing} from '../../../theme/metrics';
-import {useColors} from '../../../theme/themes';
 import {
   formatRecordFields,
   type RecordFieldName,
-} from '../records/describeRecord';
+} from '../../../i18n/describeRecord';
+import {useFormatter} from '../../../i18n/useFormatter';
+import {spacing} from '../../../theme/metrics';
+import {useColors} from '../../../theme/themes';
 import {splitDifference} from './splitDifference';
 
 interface RecordVersionProps {

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useLocalWrite} from '../../../components/useLocalWrite';
 import {useAccount} from '../../../context/useAccount';
 import type {
   ConflictItem,
   FailedItem,
   SyncQueueItem,
 } from '../../../services/outbox/syncQueueItems';
-import {useLocalWrite} from '../records/useLocalWrite';
 
 export interface Confirmation {
   title: string;

@@ -3,9 +3,9 @@ import {useIsOnline} from '../../../context/useIsOnline';
 import {useSyncStatus, type SyncStatus} from '../../../context/useSyncStatus';
 import {useToday} from '../../../context/useToday';
 import {toLocalDate} from '../../../domain/dates';
+import {describeDate} from '../../../i18n/describeRecord';
 import type {sync} from '../../../i18n/en/sync';
 import {useFormatter} from '../../../i18n/useFormatter';
-import {describeDate} from '../records/describeRecord';
 
 export type SyncPhase = keyof typeof sync.status;
 

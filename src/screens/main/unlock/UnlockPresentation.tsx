@@ -14,6 +14,7 @@ import type {Achievement} from '../../../domain/catalog';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {spacing} from '../../../theme/metrics';
 import {overlayPalette} from '../../../theme/palette';
+import {useAnimationClock} from '../../../utils/useAnimationClock';
 import {useAnnouncement} from '../../../utils/useAnnouncement';
 import {OverlayLayer} from './OverlayLayer';
 import {STAGE_SIZE} from './PixelBuffer';
@@ -24,7 +25,6 @@ import {
   REVEAL_TIME_MS,
   UNLOCK_DURATION_MS,
 } from './unlockTimeline';
-import {useAnimationClock} from './useAnimationClock';
 
 /** The height of the text and controls around the stage, in points. */
 const RESERVED_HEIGHT = 280;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {spacing} from '../../../theme/metrics';
+import {spacing} from '../../theme/metrics';
+import {Button} from '../Button';
 import {CooldownBar} from './CooldownBar';
 import {LastCheckLine} from './LastCheckLine';
 import {OutcomeNotice} from './OutcomeNotice';

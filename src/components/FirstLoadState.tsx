@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {EmptyState} from '../../../components/EmptyState';
-import {Spinner} from '../../../components/Spinner';
-import {Sprite} from '../../../components/Sprite';
-import {useIsOnline} from '../../../context/useIsOnline';
-import {useRefresh, useSyncStatus} from '../../../context/useSyncStatus';
-import {describeErrorCode} from '../../../i18n/describeError';
-import {spacing} from '../../../theme/metrics';
+import {useIsOnline} from '../context/useIsOnline';
+import {useRefresh, useSyncStatus} from '../context/useSyncStatus';
+import {describeErrorCode} from '../i18n/describeError';
+import {spacing} from '../theme/metrics';
+import {AppText} from './AppText';
+import {EmptyState} from './EmptyState';
+import {Spinner} from './Spinner';
+import {Sprite} from './Sprite';
 
 /** Stands in for a book that this device has never loaded, which would otherwise read as 0 / 59. */
 export function FirstLoadState(): ReactElement {

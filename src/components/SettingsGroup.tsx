@@ -1,9 +1,9 @@
 import {Children, Fragment, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {Divider} from '../../../components/Divider';
-import {spacing} from '../../../theme/metrics';
+import {spacing} from '../theme/metrics';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import {Divider} from './Divider';
 
 export function GroupTitle({title}: {title: string}): ReactElement {
   return (

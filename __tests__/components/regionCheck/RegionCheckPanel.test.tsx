@@ -1,12 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {locationPresets} from '../../../../dev/fakes/locationPresets';
+import {locationPresets} from '../../../dev/fakes/locationPresets';
 import {
   createLocatedApp,
   emitForeground,
   launchOnRegionsTab,
-} from '../../../support/regionActions';
-import {openTab, pressButton} from '../../../support/renderApp';
+} from '../../support/regionActions';
+import {openTab, pressButton} from '../../support/renderApp';
 
 const checkButton = {name: 'Check here now'};
 const route = 'POST /regions/check';

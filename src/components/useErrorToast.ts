@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../../components/Toast';
-import {describeError} from '../../../i18n/describeError';
+import {describeError} from '../i18n/describeError';
+import {useToast} from './Toast';
 
 /** Returns a rejection handler that shows a service's error as a toast. */
 export function useErrorToast(): (error: unknown) => void {

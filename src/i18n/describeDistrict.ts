@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
-import {findDistrictByName, type District} from '../../../domain/catalog';
-import type {Language, LocalizedText, Visit} from '../../../domain/types';
+import {findDistrictByName, type District} from '../domain/catalog';
+import type {Language, LocalizedText, Visit} from '../domain/types';
 
 export function getDistrictName(district: District): LocalizedText {
   return {ko: district.district, en: district.districtEn};

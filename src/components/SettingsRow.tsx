@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View, type PressableProps} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {FlatPressable} from '../../../components/FlatPressable';
-import {Icon, type IconName} from '../../../components/Icon';
-import {spacing} from '../../../theme/metrics';
-import type {ColorName} from '../../../theme/palette';
+import {spacing} from '../theme/metrics';
+import type {ColorName} from '../theme/palette';
+import {AppText} from './AppText';
+import {FlatPressable} from './FlatPressable';
+import {Icon, type IconName} from './Icon';
 
 export interface SettingsRowProps extends Pick<
   PressableProps,

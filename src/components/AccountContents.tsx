@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {useBook} from '../../../context/useBook';
-import {useRecords} from '../../../context/useRecords';
-import {useDownloadProgress} from '../../../context/useSyncStatus';
-import {useVisits} from '../../../context/useVisits';
-import {useFormatter} from '../../../i18n/useFormatter';
-import {spacing} from '../../../theme/metrics';
+import {useBook} from '../context/useBook';
+import {useRecords} from '../context/useRecords';
+import {useDownloadProgress} from '../context/useSyncStatus';
+import {useVisits} from '../context/useVisits';
+import {useFormatter} from '../i18n/useFormatter';
+import {spacing} from '../theme/metrics';
+import {AppText} from './AppText';
 
 const KINDS = ['records', 'unlocks', 'visits'] as const;
 const UNKNOWN_COUNT = '–';

@@ -1,6 +1,6 @@
 import {renderHook} from '@testing-library/react-native';
 import {DeviceEventEmitter, TextInput} from 'react-native';
-import {useFocusedInputScroll} from '../../../src/screens/auth/useFocusedInputScroll';
+import {useFocusedInputScroll} from '../../../src/components/accountForm/useFocusedInputScroll';
 
 it('scrolls to the label of the focused input when the keyboard opens', () => {
   const scrollTo = jest.fn();

@@ -1,10 +1,10 @@
 import type {TFunction} from 'i18next';
-import type {IconName} from '../../../components/Icon';
-import type {Tone} from '../../../components/tones';
-import {describeErrorCode} from '../../../i18n/describeError';
-import type {Formatter} from '../../../i18n/useFormatter';
-import type {RegionCheckVerdict} from '../../../services/regions/RegionCheckOutcome';
-import {describeDistrict} from './districtNames';
+import {describeDistrict} from '../../i18n/describeDistrict';
+import {describeErrorCode} from '../../i18n/describeError';
+import type {Formatter} from '../../i18n/useFormatter';
+import type {RegionCheckVerdict} from '../../services/regions/RegionCheckOutcome';
+import type {IconName} from '../Icon';
+import type {Tone} from '../tones';
 
 export interface OutcomeDescription {
   tone: Tone;

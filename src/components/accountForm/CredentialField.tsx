@@ -5,7 +5,7 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
-import {TextField, type TextFieldProps} from '../../components/TextField';
+import {TextField, type TextFieldProps} from '../TextField';
 
 export interface FieldBinding<Values extends FieldValues> {
   control: Control<Values>;

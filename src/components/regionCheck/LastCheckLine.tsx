@@ -1,13 +1,13 @@
 import {startOfDay} from 'date-fns/startOfDay';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useRegionCheck} from '../../../context/useRegionCheck';
-import {useServices} from '../../../context/useServices';
-import {useSettings} from '../../../context/useSettings';
-import {useToday} from '../../../context/useToday';
-import {useFormatter} from '../../../i18n/useFormatter';
+import {useRegionCheck} from '../../context/useRegionCheck';
+import {useServices} from '../../context/useServices';
+import {useSettings} from '../../context/useSettings';
+import {useToday} from '../../context/useToday';
+import {describeDistrict} from '../../i18n/describeDistrict';
+import {useFormatter} from '../../i18n/useFormatter';
 import {describeOutcome} from './describeOutcome';
-import {describeDistrict} from './districtNames';
 import {StatusLine} from './StatusLine';
 
 /** Today's latest result. After a restart, the account's settings still say whether today was checked. */

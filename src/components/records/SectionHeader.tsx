@@ -2,8 +2,8 @@ import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {spacing} from '../../../theme/metrics';
+import {spacing} from '../../theme/metrics';
+import {AppText} from '../AppText';
 
 interface SectionHeaderProps {
   title: string;

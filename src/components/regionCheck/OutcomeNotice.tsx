@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
-import {useToast} from '../../../components/Toast';
-import {useServices} from '../../../context/useServices';
-import {useFormatter} from '../../../i18n/useFormatter';
-import type {RegionCheckVerdict} from '../../../services/regions/RegionCheckOutcome';
+import {useServices} from '../../context/useServices';
+import {useFormatter} from '../../i18n/useFormatter';
+import type {RegionCheckVerdict} from '../../services/regions/RegionCheckOutcome';
+import {Button} from '../Button';
+import {Notice} from '../Notice';
+import {useToast} from '../Toast';
 import {describeOutcome} from './describeOutcome';
 
 export function OutcomeNotice({

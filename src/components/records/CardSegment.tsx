@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Divider} from '../../../components/Divider';
-import {PixelFrame} from '../../../components/PixelFrame';
-import {pixelUnit, spacing} from '../../../theme/metrics';
-import {useColors} from '../../../theme/themes';
+import {pixelUnit, spacing} from '../../theme/metrics';
+import {useColors} from '../../theme/themes';
+import {Divider} from '../Divider';
+import {PixelFrame} from '../PixelFrame';
 
 export interface SegmentPosition {
   isFirst: boolean;

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components/EmptyState';
-import {useFirstDownload} from '../../../context/useFirstDownload';
-import {useIsOnline} from '../../../context/useIsOnline';
-import {useRefresh} from '../../../context/useSyncStatus';
+import {useFirstDownload} from '../../context/useFirstDownload';
+import {useIsOnline} from '../../context/useIsOnline';
+import {useRefresh} from '../../context/useSyncStatus';
+import {EmptyState} from '../EmptyState';
 
 /** An empty list says that there are no records only once the first download has shown it. */
 export function NoRecords(): ReactElement {

@@ -1,12 +1,12 @@
 import type {TFunction} from 'i18next';
-import {findEventType, getCategoryName} from '../../../domain/catalog';
-import {countDaysBetween} from '../../../domain/dates';
+import {findEventType, getCategoryName} from '../domain/catalog';
+import {countDaysBetween} from '../domain/dates';
 import {
   findQualification,
   getQualificationName,
-} from '../../../domain/qualifications';
-import type {LocalDate, RecordFields} from '../../../domain/types';
-import type {Formatter} from '../../../i18n/useFormatter';
+} from '../domain/qualifications';
+import type {LocalDate, RecordFields} from '../domain/types';
+import type {Formatter} from './useFormatter';
 
 export type RecordFieldName = keyof RecordFields;
 

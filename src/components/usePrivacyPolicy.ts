@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../components/Toast';
-import {useServices} from '../../context/useServices';
+import {useServices} from '../context/useServices';
+import {useToast} from './Toast';
 
 /** Returns a function that opens the server's privacy page in the browser. */
 export function usePrivacyPolicy(): () => Promise<void> {

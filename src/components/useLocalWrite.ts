@@ -1,7 +1,7 @@
 import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../../components/Toast';
-import {describeError} from '../../../i18n/describeError';
+import {describeError} from '../i18n/describeError';
+import {useToast} from './Toast';
 
 type RunWrite = (
   write: () => Promise<unknown>,

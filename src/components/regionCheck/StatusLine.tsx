@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Icon, type IconName} from '../../../components/Icon';
-import {spacing} from '../../../theme/metrics';
+import {spacing} from '../../theme/metrics';
+import {AppText} from '../AppText';
+import {Icon, type IconName} from '../Icon';
 
 interface StatusLineProps {
   icon: IconName;

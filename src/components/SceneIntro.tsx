@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Sprite, type SpriteName} from '../../components/Sprite';
-import {spacing} from '../../theme/metrics';
+import {spacing} from '../theme/metrics';
+import {AppText} from './AppText';
+import {Sprite, type SpriteName} from './Sprite';
 
 const MIN_WINDOW_HEIGHT_FOR_SCENE = 700;
 

@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {describeError} from '../../i18n/describeError';
 import {getErrorCode} from '../../services/errors';
-import {useAsyncAction} from './useAsyncAction';
+import {useAsyncAction} from '../../utils/useAsyncAction';
 
 interface AccountFormOptions<Values extends FieldValues> {
   defaultValues: DefaultValues<Values>;

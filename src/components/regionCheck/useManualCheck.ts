@@ -2,17 +2,14 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
-import {useAccount, useAccountState} from '../../../context/useAccount';
-import {
-  useCooldownSeconds,
-  useRegionCheck,
-} from '../../../context/useRegionCheck';
-import {useToday} from '../../../context/useToday';
-import type {LocalDate} from '../../../domain/types';
-import {useFormatter} from '../../../i18n/useFormatter';
-import type {LocationPermission} from '../../../platform/location/LocationProvider';
-import type {RegionCheckVerdict} from '../../../services/regions/RegionCheckOutcome';
-import {useAsyncAction} from '../../auth/useAsyncAction';
+import {useAccount, useAccountState} from '../../context/useAccount';
+import {useCooldownSeconds, useRegionCheck} from '../../context/useRegionCheck';
+import {useToday} from '../../context/useToday';
+import type {LocalDate} from '../../domain/types';
+import {useFormatter} from '../../i18n/useFormatter';
+import type {LocationPermission} from '../../platform/location/LocationProvider';
+import type {RegionCheckVerdict} from '../../services/regions/RegionCheckOutcome';
+import {useAsyncAction} from '../../utils/useAsyncAction';
 import {describeOutcome} from './describeOutcome';
 
 export interface ManualCheck {

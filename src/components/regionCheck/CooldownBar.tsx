@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {ProgressBar} from '../../../components/ProgressBar';
-import {MANUAL_COOLDOWN_SECONDS} from '../../../services/regions/RegionCheckService';
-import {spacing} from '../../../theme/metrics';
+import {MANUAL_COOLDOWN_SECONDS} from '../../services/regions/RegionCheckService';
+import {spacing} from '../../theme/metrics';
+import {AppText} from '../AppText';
+import {ProgressBar} from '../ProgressBar';
 
 /** The label is constant, because a screen reader repeats a focused label whenever it changes. */
 export function CooldownBar({seconds}: {seconds: number}): ReactElement {

@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {locationPresets} from '../../../../dev/fakes/locationPresets';
+import {locationPresets} from '../../../dev/fakes/locationPresets';
 import {
   createLocatedApp,
   emitForeground,
   launchOnRegionsTab,
-} from '../../../support/regionActions';
-import {openTab} from '../../../support/renderApp';
+} from '../../support/regionActions';
+import {openTab} from '../../support/renderApp';
 
 const DAY_MS = 86_400_000;
 

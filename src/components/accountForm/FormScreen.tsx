@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Button, type ButtonProps} from '../../components/Button';
-import {Notice} from '../../components/Notice';
-import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
+import {Button, type ButtonProps} from '../Button';
+import {Notice} from '../Notice';
+import {Screen} from '../Screen';
+import {ScrollContent} from '../ScrollContent';
 import type {FormSubmission} from './useAccountForm';
 import {useFocusedInputScroll} from './useFocusedInputScroll';
 

@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../components/IconButton';
 import {
   findCurrentPasswordError,
   findNewPasswordError,
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '../../domain/validation';
+import {IconButton} from '../IconButton';
 import {CredentialField, type FieldBinding} from './CredentialField';
 
 const lengthLimits = {min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH};

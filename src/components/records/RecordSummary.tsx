@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {CategoryBadge} from '../../../components/CategoryBadge';
-import type {RecordFields} from '../../../domain/types';
-import {useColors} from '../../../theme/themes';
+import type {RecordFields} from '../../domain/types';
+import {useColors} from '../../theme/themes';
+import {AppText} from '../AppText';
+import {CategoryBadge} from '../CategoryBadge';
 
 interface RecordSummaryProps {
   record: RecordFields;
