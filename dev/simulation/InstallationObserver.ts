@@ -86,13 +86,14 @@ export class InstallationObserver {
       // A late copy of a refused write is accepted once its date is no longer in the future.
       const isLateWrite =
         'theirs' in item && this.world.lateTitles.has(item.theirs.title);
-      if (status !== 'pending' && status !== 'refused' && !isLateWrite) {
+      if (status !== 'pending' && status !== 'refused') {
         const isOwnVersion =
           item.status === 'editConflict' && item.theirs.title === record.title;
         this.world.checkInvariant(
           'noFalseConflict',
           !isOwnVersion &&
-            this.world.model.hasOtherWriter(record.id, this.name),
+            (isLateWrite ||
+              this.world.model.hasOtherWriter(record.id, this.name)),
           () =>
             `${this.name} shows ${status} for ${record.title} (${record.id}), which nobody else changed`,
         );

@@ -12,7 +12,15 @@ export class ServerObserver {
     deviceName: string,
     {config, data, status}: AxiosResponse,
   ): void {
-    const {method, path} = toHttpRequest(config);
+    const {method, path, body} = toHttpRequest(config);
+    if (method === 'PUT' && status === 409) {
+      const {revision} = body as {revision: string};
+      this.world.checkInvariant(
+        'noFalseConflict',
+        JSON.parse(data).record?.revision !== revision,
+        () => `A replay of PUT ${path} conflicts with itself`,
+      );
+    }
     if (status >= 300 || method === 'GET' || !path.startsWith('/records')) {
       return;
     }

@@ -144,3 +144,27 @@ describe('a delete of a record edited elsewhere', () => {
     expect(environment.listServerTitles()).toEqual(['Merged']);
   });
 });
+
+describe('an edit that equals the version stored elsewhere', () => {
+  beforeEach(() => editElsewhere('Same'));
+
+  it('is synced without asking the user', async () => {
+    await device.updateRecord(record, {title: 'Same'});
+
+    expect(device.state.records).toMatchObject([
+      {title: 'Same', syncState: 'synced'},
+    ]);
+    expect(environment.listServerTitles()).toEqual(['Same']);
+  });
+
+  it('remains a valid base for the edit queued behind it', async () => {
+    device.adapters.network.setOnline(false);
+    await device.updateRecord(record, {title: 'Same'});
+    await device.updateRecord(device.state.records[0], {title: 'Later'});
+    device.adapters.network.setOnline(true);
+    await device.sync();
+
+    expect(device.state.syncQueue).toEqual([]);
+    expect(environment.listServerTitles()).toEqual(['Later']);
+  });
+});

@@ -1,3 +1,5 @@
+import isEqual from 'lodash-es/isEqual';
+import type {LifeRecord} from '../../domain/types';
 import type {AccountState} from '../account/accountState';
 import type {AccountChange, AccountStore} from '../account/AccountStore';
 import type {AccountApi, RecordWriteResult} from '../api/AccountApi';
@@ -14,6 +16,7 @@ import {
   removeRecordEntries,
 } from '../outbox/recordWrites';
 import {isRecordMissingCode} from '../outbox/syncQueueItems';
+import {getRecordFields} from '../records/getRecordFields';
 import {collectRevisions, confirmUnlocks} from '../unlocks/unlockChanges';
 
 type CreateChange = (state: AccountState) => AccountChange;
@@ -56,11 +59,41 @@ function confirmWrite(
   };
 }
 
+/** Sends `entry` again on top of `serverRecord`, so that later writes based on its revision stay valid. */
+function rebaseWrite(
+  state: AccountState,
+  entry: RecordEntry,
+  serverRecord: LifeRecord,
+): AccountChange {
+  const {sequence, record, writtenAt} = entry;
+  const rebasedEntry: RecordEntry = {
+    kind: 'update',
+    sequence,
+    record,
+    writtenAt,
+    failure: null,
+    baseRevision: serverRecord.revision,
+  };
+  return {
+    outbox: state.outbox.map(other => (other === entry ? rebasedEntry : other)),
+    confirmedRecords: {upserts: [serverRecord]},
+  };
+}
+
 function failWrite(
   state: AccountState,
   entry: RecordEntry,
   failure: WriteFailure,
 ): AccountChange {
+  const {serverRecord} = failure;
+  // Equal versions leave the user nothing to choose, and keeping both would duplicate the record.
+  if (
+    serverRecord &&
+    entry.kind !== 'delete' &&
+    isEqual(getRecordFields(serverRecord), getRecordFields(entry.record))
+  ) {
+    return rebaseWrite(state, entry, serverRecord);
+  }
   const {id} = entry.record;
   const entries = listRecordEntries(state.outbox, id);
   const last = entries.at(-1);
@@ -77,7 +110,7 @@ function failWrite(
           other === entry ? {...entry, failure} : other,
         ),
     confirmedRecords: {
-      upserts: failure.serverRecord ? [failure.serverRecord] : [],
+      upserts: serverRecord ? [serverRecord] : [],
       deletedIds: isRecordMissingCode(failure.code) ? [id] : [],
     },
     documents: {
