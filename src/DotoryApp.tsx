@@ -1,6 +1,5 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ErrorBoundary} from './components/ErrorBoundary';
 import {ToastProvider} from './components/Toast';
@@ -19,20 +18,18 @@ export function DotoryApp(options: AppOptions): ReactElement {
   }, [services]);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <I18nextProvider i18n={i18n}>
-          <ServicesProvider services={services}>
-            <AppearanceProvider>
-              <ErrorBoundary>
-                <ToastProvider>
-                  <AppRoot />
-                </ToastProvider>
-              </ErrorBoundary>
-            </AppearanceProvider>
-          </ServicesProvider>
-        </I18nextProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <I18nextProvider i18n={i18n}>
+        <ServicesProvider services={services}>
+          <AppearanceProvider>
+            <ErrorBoundary>
+              <ToastProvider>
+                <AppRoot />
+              </ToastProvider>
+            </ErrorBoundary>
+          </AppearanceProvider>
+        </ServicesProvider>
+      </I18nextProvider>
+    </SafeAreaProvider>
   );
 }
