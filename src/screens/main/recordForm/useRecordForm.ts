@@ -75,10 +75,11 @@ export function useRecordForm({
   const [defaultValues] = useState(() =>
     createRecordDraft({...initialFields, date: initialFields?.date ?? today}),
   );
+  const context = {today, storedDate};
   const draftForm = useForm<RecordDraft, RecordValidationContext, RecordFields>(
     {
       defaultValues,
-      context: {today, storedDate},
+      context,
       resolver: resolveDraft,
       shouldFocusError: false,
     },
@@ -146,7 +147,11 @@ export function useRecordForm({
   }
 
   function submitDraft(onValid: (fields: RecordFields) => Promise<void>): void {
-    void draftForm.handleSubmit(onValid, scroller.revealFirstError)();
+    const result = parseRecordDraft(draftForm.getValues(), context);
+    // handleSubmit renders every field again, which only showing errors needs.
+    void (result.isValid
+      ? onValid(result.fields)
+      : draftForm.handleSubmit(onValid, scroller.revealFirstError)());
   }
 
   return {
