@@ -14,6 +14,7 @@ export const expoEnvironment = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+/** Copies the CanvasKit build that Skia depends on, so that the two versions always match. */
 export function copyCanvasKit(): void {
   copyFileSync(
     require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
