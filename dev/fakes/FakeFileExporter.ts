@@ -5,6 +5,7 @@ import type {
 
 export class FakeFileExporter implements FileExporter {
   readonly exportedFiles: ExportedFile[] = [];
+  hasCachedFile = false;
   isFailing = false;
 
   constructor(private readonly onChange?: () => void) {}
@@ -16,6 +17,11 @@ export class FakeFileExporter implements FileExporter {
       );
     }
     this.exportedFiles.push(file);
+    this.hasCachedFile = true;
     this.onChange?.();
+  }
+
+  async deleteCachedFiles(): Promise<void> {
+    this.hasCachedFile = false;
   }
 }

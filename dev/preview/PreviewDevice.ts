@@ -44,7 +44,10 @@ export class PreviewDevice extends EventTarget {
       ...this.fakes,
       storage: browserStorage,
       tokenStorage: browserTokenStorage,
-      fileExporter: {exportFile: downloadFile},
+      fileExporter: {
+        exportFile: downloadFile,
+        deleteCachedFiles: () => this.fakes.fileExporter.deleteCachedFiles(),
+      },
     };
     window.addEventListener('online', () => this.update({isOnline: true}));
     window.addEventListener('offline', () => this.update({isOnline: false}));

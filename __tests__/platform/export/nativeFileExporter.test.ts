@@ -50,6 +50,13 @@ it('deletes the previous file at the next export', async () => {
   expect(isCached('records.csv')).toBe(false);
 });
 
+it('deletes the kept file on request', async () => {
+  setPlatform('android');
+  await nativeFileExporter.exportFile(csvFile);
+  await nativeFileExporter.deleteCachedFiles();
+  expect(isCached('records.csv')).toBe(false);
+});
+
 it('rejects when the sheet cannot open', async () => {
   jest.mocked(shareAsync).mockRejectedValue(new Error('No activity'));
   await expect(nativeFileExporter.exportFile(csvFile)).rejects.toThrow(

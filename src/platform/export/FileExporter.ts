@@ -7,4 +7,6 @@ export interface ExportedFile {
 export interface FileExporter {
   /** Offers `file` as UTF-8 through the system's save sheet, and resolves when the sheet closes. */
   exportFile(file: ExportedFile): Promise<void>;
+  /** Deletes the app's own copy of the latest export. */
+  deleteCachedFiles(): Promise<void>;
 }

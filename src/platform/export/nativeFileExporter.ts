@@ -4,23 +4,29 @@ import {Platform} from 'react-native';
 
 import type {FileExporter} from './FileExporter';
 
+const EXPORT_DIRECTORY_NAME = 'exports';
+
+async function deleteCachedFiles(): Promise<void> {
+  const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  if (exportDirectory.exists) {
+    exportDirectory.delete();
+  }
+}
+
 export const nativeFileExporter: FileExporter = {
   async exportFile({name, mimeType, content}) {
-    const exportDirectory = new Directory(Paths.cache, 'exports');
-    if (exportDirectory.exists) {
-      exportDirectory.delete();
-    }
+    await deleteCachedFiles();
+    const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
     exportDirectory.create();
     const file = new File(exportDirectory, name);
     file.create();
     file.write(content);
-
     await shareAsync(file.uri, {mimeType});
-
     // On Android the receiving app may read the file after the sheet closes,
-    // so there it stays in the private cache until the next export.
+    // so there it stays in the private cache until the next export or sign-out.
     if (Platform.OS === 'ios') {
-      exportDirectory.delete();
+      await deleteCachedFiles();
     }
   },
+  deleteCachedFiles,
 };

@@ -22,7 +22,7 @@ export class SessionStorage {
     private readonly deviceStorage: DocumentStorage,
     private readonly adapters: Pick<
       PlatformAdapters,
-      'storage' | 'tokenStorage'
+      'fileExporter' | 'storage' | 'tokenStorage'
     >,
   ) {}
 
@@ -38,8 +38,7 @@ export class SessionStorage {
     );
     if (!session) {
       // The document doubles as the install marker: the iOS keychain survives an uninstall.
-      await this.clearToken().catch(ignoreServiceError);
-      await this.finishErasure().catch(ignoreServiceError);
+      await this.removeSignedOutData();
     }
     return session;
   }
@@ -69,9 +68,16 @@ export class SessionStorage {
   /** Atomically removes the session and marks the account for erasure, so an interrupted erasure resumes. */
   async eraseAccount(userId: string): Promise<void> {
     await this.deviceStorage.write({[ERASURE_NAME]: userId}, [SESSION_NAME]);
-    // Whatever stays behind is removed at the next launch.
+    await this.removeSignedOutData();
+  }
+
+  /** Whatever a failure leaves behind is removed at the next launch. */
+  private async removeSignedOutData(): Promise<void> {
     await this.clearToken().catch(ignoreServiceError);
     await this.finishErasure().catch(ignoreServiceError);
+    await guardStorage(this.adapters.fileExporter.deleteCachedFiles()).catch(
+      ignoreServiceError,
+    );
   }
 
   private async finishErasure(): Promise<void> {
