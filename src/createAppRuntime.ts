@@ -15,7 +15,7 @@ export interface AppRuntime {
   i18n: I18n;
 }
 
-/** Creates the services and the translations, which follow the language preference. */
+/** Creates the services and the translations, and applies the language and theme preferences. */
 export function createAppRuntime(options: AppOptions): AppRuntime {
   const i18n = createI18n();
   const services = createServices({
@@ -31,7 +31,10 @@ export function createAppRuntime(options: AppOptions): AppRuntime {
       };
     },
   });
-  services.preferences.store.subscribe(preferences => {
+  services.preferences.store.subscribe((preferences, previousPreferences) => {
+    if (preferences.theme !== previousPreferences.theme) {
+      options.adapters.appearance.setTheme(preferences.theme);
+    }
     const language =
       preferences.language === 'system'
         ? getDeviceLanguage()

@@ -13,10 +13,12 @@ import {FakeLinkOpener} from './FakeLinkOpener';
 import {FakeLocationProvider} from './FakeLocationProvider';
 import {FakeNetworkMonitor} from './FakeNetworkMonitor';
 import {FakeNotifier} from './FakeNotifier';
+import {FakeSystemAppearance} from './FakeSystemAppearance';
 import {FakeTokenStorage} from './FakeTokenStorage';
 
 export interface FakeAdapters extends PlatformAdapters {
   adBanner: FakeAdBanner;
+  appearance: FakeSystemAppearance;
   clipboard: FakeClipboard;
   clock: FakeClock;
   fileExporter: FakeFileExporter;
@@ -47,6 +49,7 @@ export function createFakeAdapters({
 }: FakeAdapterOptions = {}): FakeAdapters {
   return {
     adBanner: new FakeAdBanner(bannerCreative, onChange),
+    appearance: new FakeSystemAppearance(),
     clipboard: new FakeClipboard(onChange),
     clock: new FakeClock(clockOptions),
     fileExporter: new FakeFileExporter(onChange),

@@ -1,4 +1,5 @@
 import type {AdBanner} from './ads/AdBanner';
+import type {SystemAppearance} from './appearance/SystemAppearance';
 import type {Clipboard} from './clipboard/Clipboard';
 import type {Clock} from './clock/Clock';
 import type {FileExporter} from './export/FileExporter';
@@ -14,6 +15,7 @@ import type {TokenStorage} from './storage/TokenStorage';
 /** Every device capability that the app uses. An entry point creates them and passes them in. */
 export interface PlatformAdapters {
   adBanner: AdBanner;
+  appearance: SystemAppearance;
   clipboard: Clipboard;
   clock: Clock;
   fileExporter: FileExporter;

@@ -2,6 +2,7 @@ import {randomUUID} from 'expo-crypto';
 
 import {createNativeAdBanner} from './ads/nativeAdBanner';
 import type {BuildSettings} from './buildSettings';
+import {nativeSystemAppearance} from './appearance/nativeSystemAppearance';
 import {nativeClipboard} from './clipboard/nativeClipboard';
 import {nativeClock} from './clock/nativeClock';
 import {nativeFileExporter} from './export/nativeFileExporter';
@@ -22,6 +23,7 @@ export function createNativeAdapters(
 ): PlatformAdapters {
   return {
     adBanner: createNativeAdBanner(settings.apiUrl),
+    appearance: nativeSystemAppearance,
     clipboard: nativeClipboard,
     clock: nativeClock,
     fileExporter: nativeFileExporter,

@@ -120,6 +120,24 @@ it('signs out while offline', async () => {
   expect(adapters.tokenStorage.token).toBeNull();
 });
 
+it('deletes the cached export at sign-out', async () => {
+  const {adapters} = await launchOnSettings();
+  adapters.fileExporter.hasCachedFile = true;
+
+  await signOut();
+
+  expect(adapters.fileExporter.hasCachedFile).toBe(false);
+});
+
+it('applies the chosen theme to the system appearance', async () => {
+  const {adapters} = await launchOnSettings();
+
+  fireEvent.press(screen.getByRole('radio', {name: 'Dark'}));
+  await flushPromises();
+
+  expect(adapters.appearance.theme).toBe('dark');
+});
+
 it('stays signed in and says why when the data cannot be erased', async () => {
   const {adapters} = await launchOnSettings();
   adapters.storage.failNextWrite();
