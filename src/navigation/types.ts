@@ -21,7 +21,8 @@ export type StackRoutes = {
   AchievementDetail: {achievementId: string};
   NewRecord: {initialFields: Partial<RecordFields>} | undefined;
   EditRecord: {recordId: string};
-  SyncQueue: undefined;
+  /** `recordId` is listed first. */
+  SyncQueue: {recordId: string} | undefined;
   ChangePassword: undefined;
   NewRecoveryCode: undefined;
   DeleteAccount: undefined;

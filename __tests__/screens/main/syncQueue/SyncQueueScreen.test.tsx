@@ -95,6 +95,23 @@ describe('status', () => {
   });
 });
 
+it('lists the tapped record before an older failure', async () => {
+  app = await openRecordsTab([picnic, {title: 'Swim'}]);
+  await setOnline(app, false);
+  for (const title of ['Picnic', 'Swim']) {
+    await chooseFromMenu(title, 'Edit');
+    await saveTitle(`Long ${title}`);
+    app.connection.addFault(refusal, {route: 'PUT /records'});
+  }
+  await setOnline(app, true);
+
+  await pressButton(/^Long Swim, .*Not synced/);
+
+  expect(
+    screen.getAllByLabelText(/^Title: /).map(({props}) => props['aria-label']),
+  ).toEqual(['Title: Long Swim', 'Title: Long Picnic']);
+});
+
 describe('a refused edit', () => {
   beforeEach(async () => {
     await renamePicnicOffline();

@@ -96,7 +96,11 @@ function RecordEditor({
             <EditNotice
               status={status}
               onOpenSyncQueue={() =>
-                navigation.navigate('SyncQueue', undefined, {pop: true})
+                navigation.navigate(
+                  'SyncQueue',
+                  {recordId: openedRecord.id},
+                  {pop: true},
+                )
               }
               onReload={() =>
                 navigation.replace('EditRecord', {recordId: openedRecord.id})

@@ -68,7 +68,7 @@ export const RecordRow = memo(function RecordRow({
   const openRecord = (): void => {
     swipeGroup.setOpenRow(null);
     if (syncState === 'failed') {
-      actions.openSyncQueue();
+      actions.openSyncQueue(record);
     } else {
       actions.edit(record);
     }

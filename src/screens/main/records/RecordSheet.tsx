@@ -63,7 +63,7 @@ function RecordMenu({record, actions}: StepProps): ReactElement {
         <MenuItem
           label={t('records.menu.review')}
           image={<Icon name="warning" color="error" />}
-          onPress={closeAndRun(actions.openSyncQueue)}
+          onPress={closeAndRun(() => actions.openSyncQueue(record))}
         />
       )}
       <MenuItem

@@ -18,7 +18,7 @@ export interface RecordActions {
   logAgain(record: LocalRecord): void;
   delete(record: LocalRecord): void;
   openAchievement(achievementId: string): void;
-  openSyncQueue(): void;
+  openSyncQueue(record: LocalRecord): void;
   openSheet(sheet: RecordSheetState): void;
   closeSheet(): void;
 }
@@ -47,7 +47,7 @@ export function useRecordActions(): {
         runWrite(() => records.delete(record), t('records.delete.done')),
       openAchievement: achievementId =>
         navigation.navigate('AchievementDetail', {achievementId}),
-      openSyncQueue: () => navigation.navigate('SyncQueue'),
+      openSyncQueue: ({id}) => navigation.navigate('SyncQueue', {recordId: id}),
       openSheet(nextSheet) {
         Keyboard.dismiss();
         setSheet(nextSheet);

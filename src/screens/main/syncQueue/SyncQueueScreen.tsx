@@ -1,4 +1,5 @@
 import partition from 'lodash-es/partition';
+import sortBy from 'lodash-es/sortBy';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet, View} from 'react-native';
@@ -8,6 +9,7 @@ import {SectionHeader} from '../../../components/records/SectionHeader';
 import {Screen} from '../../../components/Screen';
 import {useAccountState} from '../../../context/useAccount';
 import {useSyncQueue} from '../../../context/useSyncQueue';
+import type {StackScreenProps} from '../../../navigation/types';
 import type {SyncQueueItem} from '../../../services/outbox/syncQueueItems';
 import {spacing} from '../../../theme/metrics';
 import {FailedWrite} from './FailedWrite';
@@ -20,9 +22,12 @@ interface QueueSection {
   data: SyncQueueItem[];
 }
 
-function groupItems(items: readonly SyncQueueItem[]): QueueSection[] {
+function groupItems(
+  items: readonly SyncQueueItem[],
+  firstRecordId: string | undefined,
+): QueueSection[] {
   const [pendingItems, failedItems] = partition(
-    items,
+    sortBy(items, ({record}) => record.id !== firstRecordId),
     ({status}) => status === 'pending',
   );
   const sections: QueueSection[] = [
@@ -32,12 +37,18 @@ function groupItems(items: readonly SyncQueueItem[]): QueueSection[] {
   return sections.filter(({data}) => data.length > 0);
 }
 
-export function SyncQueueScreen(): ReactElement {
+export function SyncQueueScreen({
+  route,
+}: StackScreenProps<'SyncQueue'>): ReactElement {
   const {t} = useTranslation();
   const items = useSyncQueue();
   const unreadableCount = useAccountState(state => state.unreadableWriteCount);
   const {actions, confirmation, closeConfirmation} = useQueueActions();
-  const sections = useMemo(() => groupItems(items), [items]);
+  const recordId = route.params?.recordId;
+  const sections = useMemo(
+    () => groupItems(items, recordId),
+    [items, recordId],
+  );
 
   const header = (
     <View style={styles.header}>
