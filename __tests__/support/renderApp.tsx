@@ -71,6 +71,6 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function openTab(name: string) {
-  fireEvent.press((await screen.findAllByRole('tab', {name})).at(-1)!);
+  fireEvent.press((await screen.findAllByRole('button', {name})).at(-1)!);
   await flushPromises();
 }

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type ViewProps} from 'react-native';
 import {spacing} from '../theme/metrics';
 import {useColors} from '../theme/themes';
 import {AppText} from './AppText';
 import {FlatPressable} from './FlatPressable';
 import {PixelFrame} from './PixelFrame';
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   isSelected: boolean;
   onPress: () => void;
@@ -19,6 +19,7 @@ export function Chip({
   isSelected,
   onPress,
   role,
+  onLayout,
 }: ChipProps): ReactElement {
   const colors = useColors();
   const selectionState =
@@ -30,6 +31,7 @@ export function Chip({
       role={role}
       {...selectionState}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={styles.target}>
       <PixelFrame
         borderColor={isSelected ? colors.primaryEdge : colors.border}

@@ -1,5 +1,5 @@
-import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {spacing} from '../theme/metrics';
 import {useColors} from '../theme/themes';
 import {AppText} from './AppText';
@@ -28,6 +28,8 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const colors = useColors();
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <ModalLayer label={title} position="center" onClose={onClose}>
       <PixelFrame

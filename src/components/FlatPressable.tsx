@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -14,12 +15,14 @@ interface FlatPressableProps extends Omit<PressableProps, 'style'> {
 
 /** A thumb-sized touch target that dims while pressed. */
 export function FlatPressable({
+  role = 'button',
   style,
   ...pressableProps
 }: FlatPressableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would not announce it as a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       style={({pressed}) => [styles.target, style, pressed && styles.dimmed]}
       {...pressableProps}
     />

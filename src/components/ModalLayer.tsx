@@ -35,6 +35,8 @@ export function ModalLayer({
       />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View
+          // A flattened view never receives the escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[
             styles.layer,

@@ -15,7 +15,7 @@ export function OfflineStrip(): ReactElement | null {
     return null;
   }
   return (
-    <View role="status" aria-live="polite" style={styles.strip}>
+    <View role="status" style={styles.strip}>
       <Icon name="offline" color="warning" size={12} />
       <AppText variant="small" color="warning" style={styles.message}>
         {t('common.offline')}

@@ -1,10 +1,17 @@
 import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import {spacing} from '../theme/metrics';
 import {useColors} from '../theme/themes';
 import {maxFontScale, textVariants} from '../theme/typography';
 import {Icon, type IconName} from './Icon';
 import {PixelFrame} from './PixelFrame';
+
+const SELECTION_ALPHA_HEX = '55';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -38,7 +45,16 @@ export function TextBox({
         aria-label={label}
         maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        // Android paints the selection in this exact colour; iOS derives a tint from it.
+        selectionColor={
+          Platform.OS === 'android'
+            ? `${colors.accent}${SELECTION_ALPHA_HEX}`
+            : colors.accent
+        }
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
+        // A multiline input grows instead, so that iOS scrolls the form to follow the caret.
+        scrollEnabled={!inputProps.multiline}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

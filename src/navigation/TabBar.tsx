@@ -7,7 +7,9 @@ import {AppText} from '../components/AppText';
 import {BannerSlot} from '../components/BannerSlot';
 import {FlatPressable} from '../components/FlatPressable';
 import {Icon} from '../components/Icon';
+import {useIsOnline} from '../context/useIsOnline';
 import {pixelUnit, spacing} from '../theme/metrics';
+import {useAnnouncement} from '../utils/useAnnouncement';
 import type {TabRoutes} from './types';
 
 const tabs = {
@@ -26,6 +28,8 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  // Announced here once, because every mounted tab has its own offline strip.
+  useAnnouncement(useIsOnline() ? null : t('common.offline'));
   return (
     <View>
       <BannerSlot />

@@ -25,6 +25,6 @@ export async function createAppWithRecords(
 }
 
 export async function selectCategory(name: string) {
-  fireEvent.press(await screen.findByRole('tab', {name}));
+  fireEvent.press(await screen.findByRole('button', {name}));
   await flushPromises();
 }

@@ -52,7 +52,9 @@ it('does not show again after Not now and a restart', async () => {
   screen.unmount();
   await app.launch();
 
-  expect(await screen.findByRole('tab', {name: 'Regions'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Regions'}),
+  ).toBeOnTheScreen();
   expect(app.adapters.location.permissionRequestCount).toBe(0);
 });
 
@@ -83,7 +85,7 @@ it.each(['blocked', 'requestable'] as const)(
       await emitForeground(app);
     }
 
-    expect(screen.getByRole('tab', {name: 'Regions'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Regions'})).toBeOnTheScreen();
     expect(location.permissionRequestCount).toBe(1);
     expect(location.positionRequests).toEqual([]);
   },

@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {Keyboard} from 'react-native';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import {FieldScroller} from '../../../../src/screens/main/recordForm/useFieldScroller';
 import {
   chooseCategory,
@@ -21,6 +21,22 @@ async function launchWithTitle(...args: Parameters<typeof launchNewRecord>) {
 function toggleChip(name: string) {
   fireEvent.press(screen.getByRole('checkbox', {name}));
 }
+
+it('shows typed text in the same render, so that Hangul composition continues', async () => {
+  await launchNewRecord('everyday');
+
+  typeText('Title', '하');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('하');
+});
+
+it('announces what saving would unlock', async () => {
+  await launchWithTitle('everyday');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Saving unlocks /),
+  );
+});
 
 describe('saving', () => {
   it('uploads the typed fields and closes', async () => {

@@ -57,6 +57,6 @@ export async function deleteRecord(title: string) {
 }
 
 export async function selectTab(name: string) {
-  fireEvent.press(screen.getByRole('tab', {name}));
+  fireEvent.press(screen.getByRole('button', {name}));
   await flushPromises();
 }

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {SelectField} from '../../../components/SelectField';
 import {useToast} from '../../../components/Toast';
 import {
@@ -42,7 +43,10 @@ export function QualificationField({
         error={error}
         valueText={selected && getQualificationName(selected, language)}
         placeholder={t('recordForm.qualificationPlaceholder')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
       />
       {isOpen && (
         <QualificationPicker

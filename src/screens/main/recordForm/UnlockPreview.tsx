@@ -16,6 +16,7 @@ import {toRuleRecord} from '../../../domain/validation';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {spacing} from '../../../theme/metrics';
 import {useColors} from '../../../theme/themes';
+import {useAnnouncement} from '../../../utils/useAnnouncement';
 import type {DraftControl} from './useDraftField';
 
 interface UnlockPreviewProps {
@@ -31,17 +32,19 @@ export function UnlockPreview(props: UnlockPreviewProps): ReactElement | null {
   const {localize} = useFormatter();
   const colors = useColors();
   const achievements = usePreviewedUnlocks(props);
+  const heading = t('recordForm.preview', {count: achievements.length});
+  const titles = achievements.map(({title}) => localize(title));
+  const label = `${heading}: ${titles.join(', ')}`;
+  useAnnouncement(achievements.length > 0 ? label : null);
+
   if (achievements.length === 0) {
     return null;
   }
-  const heading = t('recordForm.preview', {count: achievements.length});
-  const titles = achievements.map(({title}) => localize(title));
   return (
     <PixelFrame
       accessible
       role="status"
-      aria-live="polite"
-      aria-label={`${heading}: ${titles.join(', ')}`}
+      aria-label={label}
       borderColor={colors.goldFrame}
       fillColor={colors.goldFill}
       style={styles.frame}>

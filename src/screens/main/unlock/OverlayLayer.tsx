@@ -26,7 +26,11 @@ export function OverlayLayer({
   useEffect(() => Keyboard.dismiss(), []);
 
   const content = (
-    <View onAccessibilityEscape={onRequestClose} style={styles.layer}>
+    <View
+      // A flattened view never receives the escape gesture.
+      collapsable={false}
+      onAccessibilityEscape={onRequestClose}
+      style={styles.layer}>
       <StatusBar barStyle="light-content" />
       {children}
     </View>
