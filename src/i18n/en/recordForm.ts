@@ -94,7 +94,7 @@ export const recordForm = {
   picker: {
     search: 'Search qualifications',
     searchPlaceholder: 'Korean or English name',
-    clear: 'Clear the search',
+    clear: 'Clear search',
     count_one: '{{count}} qualification',
     count_other: '{{count}} qualifications',
     noMatch: 'Not on the list',

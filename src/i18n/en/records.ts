@@ -9,7 +9,7 @@ export const records = {
     action: 'Log a record',
   },
   download: {
-    title: 'Fetching your records',
+    title: 'Downloading your records',
     message: 'Your records are on their way.',
     progress: '{{downloadedCount, number}} / {{totalCount, number}}',
     pausedTitle: 'Waiting for a connection',
@@ -17,8 +17,8 @@ export const records = {
       'Your records are safe and will appear here once Dotory can connect. You can still add new ones.',
   },
   failure: {
-    title_one: '{{count, number}} record needs a look',
-    title_other: '{{count, number}} records need a look',
+    title_one: '{{count, number}} record needs attention',
+    title_other: '{{count, number}} records need attention',
     message: "A change couldn't sync. Tap to sort it out.",
     deleteMessage: "A delete didn't go through. Tap to sort it out.",
   },
@@ -28,13 +28,14 @@ export const records = {
     logAgain: 'Log again today',
     logAgainShort: 'Log again',
     logAgainHint: 'Same details, without the note',
-    loggedAgain: 'Logged for today',
-    review: 'See why it did not sync',
+    loggedAgain: 'Logged for today.',
+    review: "See why it didn't sync",
   },
   delete: {
     title: 'Delete this record?',
-    message: "This can't be undone. Anything it unlocked stays in your book.",
-    done: 'Record deleted',
+    message:
+      "This can't be undone. Achievements it unlocked stay in your book.",
+    done: 'Record deleted.',
   },
   calendar: {
     backToToday: 'Back to today',

@@ -10,7 +10,7 @@ export const settings = {
     label: 'Automatic location',
     description:
       'Checks your district once a day when you open Dotory. Only its name is sent.',
-    permissionNeeded: 'Districts register only if you allow location.',
+    permissionNeeded: 'Allow location to collect districts.',
     allow: 'Allow location',
     blocked: "Location is off for Dotory in your phone's settings.",
   },

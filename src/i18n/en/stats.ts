@@ -33,8 +33,8 @@ export const stats = {
   },
   timeline: {
     title: 'Life timeline',
-    unlockCount_one: '{{count}} badge',
-    unlockCount_other: '{{count}} badges',
+    unlockCount_one: '{{count}} achievement',
+    unlockCount_other: '{{count}} achievements',
     empty: 'Nothing unlocked in this period yet.',
   },
 };

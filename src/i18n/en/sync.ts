@@ -8,7 +8,7 @@ export const sync = {
     syncing: 'Syncing',
     offline: 'Offline',
     error: "Can't sync right now",
-    attention: 'Needs a look',
+    attention: 'Needs attention',
     waiting: 'Waiting to sync',
   },
   statusMessage: {
@@ -84,10 +84,10 @@ export const sync = {
     lostEdit: 'Your edit will be lost, and the record goes back to how it was.',
   },
   done: {
-    kept: 'Record kept',
-    keptBoth: 'Both records kept',
-    savedAsNew: 'Saved as a new record',
-    discarded: 'Change discarded',
-    retried: 'Back in the queue',
+    kept: 'Record kept.',
+    keptBoth: 'Both records kept.',
+    savedAsNew: 'Saved as a new record.',
+    discarded: 'Change discarded.',
+    retried: 'Back in the queue.',
   },
 };

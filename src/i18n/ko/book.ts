@@ -13,7 +13,7 @@ export const book: typeof english = {
     spoken: '{{target}} 중 {{current}}',
   },
   slot: {
-    locked: '잠김',
+    locked: '미달성',
     unlocked: '달성',
     recent: '새 업적',
     recentMark: 'NEW',
@@ -21,7 +21,7 @@ export const book: typeof english = {
   },
   invitation: {
     title: '이미 해낸 일부터 채워 봐요',
-    message: '예전에 이룬 일도 기록하면 바로 도감이 열려요.',
+    message: '예전에 이룬 일도 기록하면 바로 도감에 담겨요.',
     qualification_1: '자격증 취득',
     learning_graduation: '학교 졸업',
     travel_abroad: '해외여행',
@@ -29,10 +29,10 @@ export const book: typeof english = {
   },
   firstLoad: {
     loading: '도감을 펼치고 있어요…',
-    offline: '아직 도감을 받지 못했어요. 인터넷에 연결되면 바로 열려요.',
+    offline: '아직 도감을 불러오지 못했어요. 인터넷에 연결되면 바로 열려요.',
     errorTitle: '도감을 불러오지 못했어요',
   },
-  download: '기록을 받고 있어요',
+  download: '기록을 불러오는 중',
   detail: {
     tiers: {bronze: '브론즈', silver: '실버', gold: '골드'},
     types: {
@@ -40,18 +40,18 @@ export const book: typeof english = {
       record: '기록으로 달성',
       cumulative: '누적으로 달성',
     },
-    locked: '잠김',
+    locked: '미달성',
     unlocked: '달성 완료',
     provisional: {
       title: '동기화 대기 중',
-      message: '이 휴대폰에서 먼저 열렸어요. 기록이 동기화되면 확정돼요.',
+      message: '기록이 동기화되면 달성이 확정돼요.',
     },
     trigger: {
       record: '이 기록으로 달성했어요',
       district: '이 지역에서 달성했어요',
       firstVisit: '첫 방문 {{date}}',
-      deleted: '이 업적을 연 기록은 삭제됐어요. 배지는 그대로 남아요.',
-      downloading: '이 업적을 연 기록을 아직 받고 있어요.',
+      deleted: '달성할 때 남긴 기록은 삭제됐지만, 배지는 그대로 남아요.',
+      downloading: '달성할 때 남긴 기록을 불러오고 있어요.',
     },
     progress: '진행도',
     remaining: {
@@ -70,15 +70,15 @@ export const book: typeof english = {
     requirements: '필요한 업적',
     streak: {
       title: '놓친 날이 있나요?',
-      loggedToday: '오늘 기록은 마쳤어요.',
+      loggedToday: '오늘 기록을 남겼어요.',
       notLoggedToday: '오늘은 아직 기록이 없어요.',
       missedDayHint: '지난 날짜로 기록해도 연속 기록이 이어져요.',
       logMissedDay: '{{date}} 기록하기',
     },
     location: {
-      title: '위치로 열리는 업적',
+      title: '위치로 달성하는 업적',
       message:
-        '새로운 지역에서 도토리를 열거나 직접 확인해 보세요. 지역 이름만 저장돼요.',
+        '새로운 지역에서 앱을 열거나 직접 위치를 확인해 보세요. 지역 이름만 저장돼요.',
     },
     logPastHint: '이미 해낸 일인가요? 그때 날짜로 기록해도 달성할 수 있어요.',
     logRecord: '기록하기',

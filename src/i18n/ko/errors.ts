@@ -22,11 +22,10 @@ export const errors: typeof english = {
     password_too_common:
       '너무 흔한 비밀번호예요. 다른 비밀번호를 입력해 주세요.',
     record_limit_reached:
-      '기록은 100,000개까지 남길 수 있어요. 다른 기록을 지운 뒤 추가해 주세요.',
+      '기록은 100,000개까지 남길 수 있어요. 다른 기록을 삭제한 뒤 추가해 주세요.',
     provider_not_configured: '아직 사용할 수 없는 로그인 방법이에요.',
     provider_unavailable:
       '로그인 서비스가 응답하지 않아요. 잠시 후 다시 시도해 주세요.',
-    validation_failed:
-      '저장할 수 없는 내용이 있어요. 확인하고 다시 시도해 주세요.',
+    validation_failed: '입력한 내용을 확인하고 다시 시도해 주세요.',
   },
 };

@@ -57,8 +57,7 @@ export const recordForm: typeof english = {
     },
     distanceKm: {
       not_a_number: '10.5처럼 숫자로 입력해 주세요.',
-      ambiguous_comma:
-        '쉼표가 소수점인지 천 단위인지 헷갈려요. 점을 쓰거나 빼 주세요.',
+      ambiguous_comma: '쉼표는 빼고, 소수점은 마침표(.)로 입력해 주세요.',
       unsupported_unit: 'km 단위로 입력해 주세요. 500m는 0.5예요.',
       too_many_decimals:
         '소수점 아래 {{maxDecimalCount}}자리까지 쓸 수 있어요.',
@@ -84,16 +83,16 @@ export const recordForm: typeof english = {
   notice: {
     changedTitle: '그사이 기록이 바뀌었어요',
     changed:
-      '더 최근에 수정된 내용이 있어요. 고쳐서 저장하면 어느 쪽을 남길지 고를 수 있어요.',
+      '더 최근에 수정된 내용이 있어요. 수정해서 저장하면 어느 쪽을 남길지 고를 수 있어요.',
     reload: '최신 내용 열기',
     deletedTitle: '삭제된 기록이에요',
     deleted: '쓰던 내용은 그대로 있어요. 남기려면 새 기록으로 저장해 주세요.',
     failedTitle: '동기화하지 못한 기록이에요',
     conflict: '다른 기기에서도 수정됐어요. 어느 쪽을 남길지 골라 주세요.',
-    openSyncQueue: '동기화에서 확인하기',
+    openSyncQueue: '동기화 내역 보기',
   },
   picker: {
-    search: '자격증 검색',
+    search: '자격 종목 검색',
     searchPlaceholder: '이름, 줄임말, 초성',
     clear: '검색어 지우기',
     count_one: '{{count}}개 종목',

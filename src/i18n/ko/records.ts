@@ -2,7 +2,7 @@ import type {records as english} from '../en/records';
 
 export const records: typeof english = {
   add: '새 기록',
-  addOnDate: '{{date}} 새 기록',
+  addOnDate: '{{date}}에 기록하기',
   views: {label: '보기 방식', list: '목록', calendar: '달력'},
   syncState: {pending: '동기화 대기', failed: '동기화 실패'},
   unlocked: '업적 달성: {{title}}',
@@ -12,7 +12,7 @@ export const records: typeof english = {
   },
   download: {
     title: '기록을 불러오는 중',
-    message: '기록을 가져오고 있어요. 잠시만 기다려 주세요.',
+    message: '기록을 불러오고 있어요. 잠시만 기다려 주세요.',
     progress: '{{downloadedCount, number}} / {{totalCount, number}}',
     pausedTitle: '연결을 기다리는 중',
     pausedMessage:
@@ -30,13 +30,13 @@ export const records: typeof english = {
     logAgain: '오늘 또 기록하기',
     logAgainShort: '또 기록',
     logAgainHint: '메모만 빼고 그대로 기록해요',
-    loggedAgain: '오늘 날짜로 기록했어요',
+    loggedAgain: '오늘 날짜로 기록했어요.',
     review: '동기화 실패 이유 보기',
   },
   delete: {
     title: '이 기록을 삭제할까요?',
     message: '삭제하면 되돌릴 수 없어요. 달성한 업적은 도감에 그대로 남아요.',
-    done: '기록을 삭제했어요',
+    done: '기록을 삭제했어요.',
   },
   calendar: {
     backToToday: '오늘로 돌아가기',
@@ -54,6 +54,6 @@ export const records: typeof english = {
     resultCount_other: '검색 결과 {{count, number}}개',
     noResults: '찾는 기록이 없어요. 더 짧은 단어로 검색해 보세요.',
     noResultsInCategory: '이 카테고리에는 찾는 기록이 없어요.',
-    searchAll: '전체에서 찾기',
+    searchAll: '전체에서 검색',
   },
 };

@@ -2,7 +2,7 @@ import type {regions as english} from '../en/regions';
 
 export const regions: typeof english = {
   primer: {
-    title: '다녀온 동네를 모아 보세요',
+    title: '다녀온 지역을 모아 보세요',
     message: '새로운 지역에서 앱을 열면 도감에 담겨요.',
     facts: {
       namesOnly: {
@@ -19,7 +19,7 @@ export const regions: typeof english = {
       },
       anyTime: {
         title: '언제든 직접 확인할 수 있어요',
-        message: '새 동네에서 ‘지금 위치 확인’을 눌러 보세요.',
+        message: '새 지역에서 ‘지금 위치 확인’을 눌러 보세요.',
       },
     },
     allow: '허용',
@@ -37,7 +37,8 @@ export const regions: typeof english = {
   },
   empty: {
     title: '지금 있는 곳부터 시작해요',
-    message: '전국 {{total}}곳이 기다려요. 우리 동네부터 담아 보세요.',
+    message:
+      '전국 {{total}}개 시·군·구가 기다리고 있어요. 우리 동네부터 담아 보세요.',
   },
   province: {
     complete: '완주!',
@@ -51,7 +52,7 @@ export const regions: typeof english = {
     button: '지금 위치 확인',
     locating: '어느 지역인지 찾고 있어요…',
     countdown: '{{seconds}}초 후 다시 확인',
-    spokenCountdown: '1분 안에 다시 확인할 수 있어요',
+    spokenCountdown: '1분 정도 지나면 다시 확인할 수 있어요',
   },
   permission: {
     needed: '지역 업적에는 위치 권한이 필요해요.',
@@ -63,8 +64,8 @@ export const regions: typeof english = {
       message: '{{district}} · {{date}} 첫 방문',
     },
     outside: {
-      title: '여기서는 지역을 찾을 수 없어요',
-      message: '국내 시·군·구만 모을 수 있어요. 아무것도 저장하지 않았어요.',
+      title: '어느 지역인지 알 수 없어요',
+      message: '국내 시·군·구만 모을 수 있어요. 이 위치는 저장하지 않았어요.',
     },
     imprecise: {
       title: '위치가 정확하지 않아요',
@@ -74,7 +75,7 @@ export const regions: typeof english = {
     denied: {
       title: '위치 권한이 꺼져 있어요',
       message:
-        '지역 업적은 위치 권한이 있어야 열려요. 다른 기능은 그대로 쓸 수 있어요.',
+        '지역 업적은 위치 권한이 있어야 달성할 수 있어요. 다른 기능은 그대로 쓸 수 있어요.',
     },
     servicesOff: {
       title: '위치 서비스가 꺼져 있어요',

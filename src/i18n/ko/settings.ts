@@ -3,8 +3,8 @@ import type {settings as english} from '../en/settings';
 export const settings: typeof english = {
   account: {
     providerName: '{{provider}} 계정',
-    passwordMethod: '아이디로 로그인 중',
-    providerMethod: '{{provider}} 계정으로 로그인 중',
+    passwordMethod: '아이디로 로그인했어요',
+    providerMethod: '{{provider}} 계정으로 로그인했어요',
     since: '{{date}}부터 모으는 중',
   },
   unlocking: '업적 달성',
@@ -29,12 +29,12 @@ export const settings: typeof english = {
     label: '동기화',
     failed_one: '확인이 필요한 기록 {{count, number}}개',
     failed_other: '확인이 필요한 기록 {{count, number}}개',
-    pending_one: '대기 중인 기록 {{count, number}}개',
-    pending_other: '대기 중인 기록 {{count, number}}개',
+    pending_one: '동기화 대기 중인 기록 {{count, number}}개',
+    pending_other: '동기화 대기 중인 기록 {{count, number}}개',
     offline: '연결되면 동기화할게요',
-    syncing: '동기화 중…',
+    syncing: '동기화하는 중…',
     retrying: '동기화하지 못했어요. 곧 다시 시도할게요.',
-    synced: '모두 동기화됐어요',
+    synced: '모두 동기화했어요',
   },
   about: '앱 정보',
   version: '버전',
@@ -43,15 +43,16 @@ export const settings: typeof english = {
     title: '로그아웃할까요?',
     message: '도감은 계정에 그대로 남고, 이 휴대폰에서만 지워져요.',
     unsent_one:
-      '아직 동기화되지 않은 기록이 {{count, number}}개 있어요. 지금 로그아웃하면 사라져요.',
+      '아직 동기화하지 않은 기록이 {{count, number}}개 있어요. 지금 로그아웃하면 사라져요.',
     unsent_other:
-      '아직 동기화되지 않은 기록이 {{count, number}}개 있어요. 지금 로그아웃하면 사라져요.',
+      '아직 동기화하지 않은 기록이 {{count, number}}개 있어요. 지금 로그아웃하면 사라져요.',
     confirmUnsent: '그래도 로그아웃',
     review: '기록 확인하기',
   },
   changePassword: {
     title: '비밀번호 변경',
-    message: '변경하면 다른 휴대폰에서는 로그아웃되고, 새 복구 코드를 받아요.',
+    message:
+      '변경하면 다른 기기에서는 로그아웃되고, 복구 코드가 새로 발급돼요.',
     done: '비밀번호를 변경했어요.',
     doneWithoutCode:
       '비밀번호를 변경했어요. 이전 복구 코드는 쓸 수 없으니 새로 받아 주세요.',
@@ -67,7 +68,7 @@ export const settings: typeof english = {
   deleteAccount: {
     title: '회원 탈퇴',
     heading: '되돌릴 수 없어요',
-    message: '계정과 아래 내용이 서버와 휴대폰에서 모두 지워져요.',
+    message: '계정과 아래 내용이 서버와 모든 기기에서 삭제돼요.',
     exportFirst: '먼저 내보내기',
     confirmationLabel: '탈퇴하려면 {{word}} 입력',
     confirmationMismatch: '영문 대문자로 입력해 주세요: {{word}}',
@@ -84,12 +85,12 @@ export const settings: typeof english = {
   export: {
     label: '내보내기',
     description: 'JSON 또는 CSV 파일로 저장',
-    message: '오프라인에서도 되고, 동기화 전 기록도 함께 담겨요.',
-    incompleteTitle: '아직 내려받는 중이에요',
+    message: '오프라인에서도 내보낼 수 있고, 동기화하지 않은 기록도 담겨요.',
+    incompleteTitle: '아직 불러오는 중이에요',
     incomplete:
       '기록 {{totalCount, number}}개 중 {{downloadedCount, number}}개만 이 휴대폰에 있어요. 지금 내보내면 나머지는 빠져요.',
     notDownloaded:
-      '도감을 아직 내려받지 못했어요. 지금 내보내면 이 휴대폰에서 추가한 내용만 담겨요.',
+      '아직 도감을 불러오지 못했어요. 지금 내보내면 이 휴대폰에서 추가한 내용만 담겨요.',
     failed: '파일을 저장하지 못했어요. 다시 시도해 주세요.',
     json: {
       title: '계정 전체',
@@ -98,7 +99,7 @@ export const settings: typeof english = {
       submitIncomplete: 'JSON 일부만 내보내기',
     },
     csv: {
-      title: '기록만 표로',
+      title: '기록 목록',
       description: '기록을 한 줄씩 담아요. 엑셀에서 바로 열 수 있어요.',
       submit: 'CSV 내보내기',
       submitIncomplete: 'CSV 일부만 내보내기',

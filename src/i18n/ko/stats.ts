@@ -15,15 +15,15 @@ export const stats: typeof english = {
     activeDays: '기록한 날',
     currentStreak: '현재 연속',
     bestStreak: '최장 연속',
-    bestStreakInYear: '{{year}} 최장 연속',
+    bestStreakInYear: '{{year}}년 최장 연속',
     exerciseDistance: '운동 거리(km)',
     districts: '방문한 지역',
     newDistricts: '새로 간 지역',
   },
   heatMap: {
     title: '나의 하루하루',
-    previousYear: '이전 해',
-    nextYear: '다음 해',
+    previousYear: '이전 연도',
+    nextYear: '다음 연도',
     less: '적음',
     more: '많음',
     description: '{{year}}년에 기록한 날. {{months}}',
@@ -31,7 +31,7 @@ export const stats: typeof english = {
   charts: {
     byMonth: '월별 기록',
     byYear: '연도별 기록',
-    allYears: '모든 해를 합친 기록이에요',
+    allYears: '모든 연도를 합친 기록이에요',
     empty: '이 기간에는 아직 기록이 없어요.',
   },
   timeline: {

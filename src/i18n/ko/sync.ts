@@ -24,14 +24,14 @@ export const sync: typeof english = {
     message:
       '휴대폰에 저장된 내용 일부가 손상돼 보낼 수 없어요. 최근 기록을 살펴보고 빠진 게 있으면 다시 남겨 주세요.',
   },
-  sections: {failed: '확인할 기록', pending: '보낼 기록'},
+  sections: {failed: '확인할 기록', pending: '대기 중인 기록'},
   action: {create: '추가', update: '수정', delete: '삭제'},
   editRecord: '{{title}} 수정',
   fields: {
     title: '제목',
     categoryId: '카테고리',
     date: '날짜',
-    qualificationCode: '자격증',
+    qualificationCode: '자격 종목',
     eventTypes: '종류',
     distanceKm: '거리',
     note: '메모',
@@ -47,14 +47,15 @@ export const sync: typeof english = {
     title: '저장하지 못했어요',
     deleteTitle: '삭제하지 못했어요',
     futureDate:
-      '날짜가 미래로 되어 있어요. 휴대폰 시계를 확인하거나 날짜를 고쳐 주세요.',
-    fields: '고쳐야 할 항목이 있어요: {{fields}}. 수정한 뒤 저장해 주세요.',
+      '날짜가 미래로 되어 있어요. 휴대폰 시계를 확인하거나 날짜를 수정해 주세요.',
+    fields: '다음 항목을 수정한 뒤 저장해 주세요: {{fields}}',
     unknown: '계정에 반영하지 못했어요. 내용은 이 휴대폰에 남아 있어요.',
     retry: '다시 시도',
   },
   editConflict: {
     title: '두 기기에서 수정했어요',
-    message: '다른 부분을 표시했어요. 하나만 남기거나 둘 다 남길 수 있어요.',
+    message:
+      '서로 다른 부분을 표시했어요. 하나만 남기거나 둘 다 남길 수 있어요.',
     keep: {mine: '이 휴대폰 내용 남기기', theirs: '다른 기기 내용 남기기'},
     keepBoth: '둘 다 남기기',
     confirmTitle: {
@@ -85,10 +86,10 @@ export const sync: typeof english = {
     lostEdit: '수정한 내용은 사라지고 기록은 원래대로 돌아가요.',
   },
   done: {
-    kept: '선택한 내용으로 남겼어요',
-    keptBoth: '두 기록을 모두 남겼어요',
-    savedAsNew: '새 기록으로 저장했어요',
-    discarded: '변경 내용을 버렸어요',
-    retried: '다시 보낼게요',
+    kept: '기록을 남겨 두었어요.',
+    keptBoth: '두 기록을 모두 남겼어요.',
+    savedAsNew: '새 기록으로 저장했어요.',
+    discarded: '변경 내용을 버렸어요.',
+    retried: '다시 동기화할게요.',
   },
 };

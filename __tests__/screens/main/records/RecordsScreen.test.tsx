@@ -110,7 +110,7 @@ describe('first download', () => {
     expect(screen.getByText('0 / 2')).toBeVisible();
     request.release();
     await flushPromises();
-    expect(screen.queryByText('Fetching your records')).toBeNull();
+    expect(screen.queryByText('Downloading your records')).toBeNull();
   });
 
   it('retries after a failure', async () => {

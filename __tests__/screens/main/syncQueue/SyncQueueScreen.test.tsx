@@ -38,7 +38,7 @@ async function renamePicnicOffline() {
 
 async function reconnectAndOpenNotice() {
   await setOnline(app, true);
-  await pressButton(/1 record needs a look/);
+  await pressButton(/1 record needs attention/);
 }
 
 async function openFromSettings() {
