@@ -25,7 +25,6 @@ export function SearchView({
   const deferredQuery = useDeferredValue(query);
 
   const clearQuery = (): void => {
-    inputRef.current?.clear();
     inputRef.current?.focus();
     setQuery('');
   };
@@ -33,7 +32,6 @@ export function SearchView({
   return (
     <>
       <View style={styles.field}>
-        {/* Uncontrolled, because writing the value back interrupts Hangul composition. */}
         <TextBox
           ref={inputRef}
           label={t('records.search.label')}
@@ -43,6 +41,7 @@ export function SearchView({
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
+          value={query}
           onChangeText={setQuery}
           accessory={
             query !== '' && (
