@@ -1,7 +1,6 @@
-import {buildRecord, listDatesEndingAt} from '../__tests__/domain/builders';
-import {addCalendarDays} from '../src/domain/dates';
-import {getRecordFields} from '../src/services/records/getRecordFields';
-import {getBookCounter, getSlot, getToday} from './support/bookActions';
+import {buildFields, buildStreak} from '../__tests__/support/builders';
+import {getBookCounter, getSlot} from './support/bookActions';
+import {getPastDate, getToday} from './support/dates';
 import {
   fillRecordForm,
   logRecord,
@@ -9,10 +8,6 @@ import {
 } from './support/recordFormActions';
 import {expect, test} from './support/test';
 import {dismissUnlocks, getUnlockOverlay} from './support/unlockActions';
-
-function buildFields(date: string) {
-  return getRecordFields(buildRecord({date}));
-}
 
 test('shows a new account 59 locked slots and 0 / 59', async ({
   account,
@@ -63,8 +58,7 @@ test('unlocks the 30-day streak with a record after 29 days', async ({
   phone,
   t,
 }) => {
-  const dates = listDatesEndingAt(addCalendarDays(getToday(), -1), 29);
-  await account.uploadRecords(dates.reverse().map(buildFields));
+  await account.uploadRecords(buildStreak(getPastDate(1), 29));
   await account.markUnlocksSeen();
   await phone.launch({credentials});
   await expect(getSlot(phone, 'streak_30')).toHaveAccessibleName(/29 of 30$/);
@@ -86,7 +80,7 @@ test('keeps an entry unlocked after its record is deleted', async ({
   phone,
   t,
 }) => {
-  await account.uploadRecords([buildFields(getToday())]);
+  await account.uploadRecords([buildFields({date: getToday()})]);
   await phone.launch({credentials});
   await dismissUnlocks(phone, t);
 
@@ -117,7 +111,7 @@ test('covers the banner and holds the focus during an unlock', async ({
   phone,
   t,
 }) => {
-  await account.uploadRecords([buildFields(getToday())]);
+  await account.uploadRecords([buildFields({date: getToday()})]);
   await phone.launch({credentials});
   const overlay = getUnlockOverlay(phone, t);
   await expect(phone.getButton('OK')).toBeVisible();

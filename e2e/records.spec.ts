@@ -2,9 +2,9 @@ import {
   addRemoteRecords,
   listRemoteTitles,
 } from '../dev/sampleData/remoteWrites';
+import {getPastDate} from './support/dates';
 import {fillRecordForm, saveRecord} from './support/recordFormActions';
 import {
-  getPastDate,
   getRecordRow,
   launchOnRecord,
   openCalendar,

@@ -5,7 +5,8 @@ import {locationPresets} from '../dev/fakes/locationPresets';
 import {DEVICE_STATE_KEY} from '../dev/preview/deviceState';
 import {listAchievements} from '../src/domain/catalog';
 import {getSwitch} from './support/authActions';
-import {getBookCounter, getSlot, getToday} from './support/bookActions';
+import {getBookCounter, getSlot} from './support/bookActions';
+import {getToday} from './support/dates';
 import type {Phone} from './support/Phone';
 import {
   getFormInput,

@@ -5,7 +5,7 @@ import {
   logOfflineRecords,
   openSettingsRow,
 } from './support/authActions';
-import {getToday} from './support/bookActions';
+import {getToday} from './support/dates';
 import type {Phone} from './support/Phone';
 import {expect, test} from './support/test';
 

@@ -18,7 +18,7 @@ import {
 import {expect, test} from './support/test';
 import {dismissUnlocks} from './support/unlockActions';
 
-test('acceptance 10: an offline record is pending, then synced with its unlock confirmed', async ({
+test('an offline record is pending, then synced with its unlock confirmed', async ({
   account,
   credentials,
   phone,
@@ -58,7 +58,7 @@ async function readTabs(phone: Phone): Promise<string[]> {
   return snapshots;
 }
 
-test('acceptance 12: a second phone shows identical records, visits and unlocks', async ({
+test('a second phone shows identical records, visits and unlocks', async ({
   account,
   credentials,
   phone,

@@ -1,6 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {Image} from 'expo-image';
-import {createTestApp, flushPromises} from '../support/renderApp';
+import {createTestApp, emitForeground, pressButton} from '../support/renderApp';
 
 const bannerCreative = {
   imageUrl: 'https://api.test/banner/image',
@@ -30,14 +30,24 @@ it('loads no creative during the location primer', async () => {
   expect(app.adapters.adBanner.loadCount).toBe(0);
 });
 
+it('is not on the record form', async () => {
+  const app = await createTestApp({bannerCreative});
+  await app.launchSignedIn();
+  await screen.findByRole('link', banner);
+
+  await pressButton('Log a record');
+
+  expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+  expect(screen.queryByRole('link', banner)).toBeNull();
+});
+
 it('collapses when the creative fails to load', async () => {
   const app = await createTestApp({bannerCreative});
   await app.launchSignedIn();
   await screen.findByRole('link', banner);
 
   app.adapters.adBanner.mode = 'failure';
-  act(() => app.adapters.lifecycle.emitForeground());
-  await flushPromises();
+  await emitForeground(app);
 
   expect(screen.queryByRole('link', banner)).toBeNull();
 });

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {launchNewRecord, typeText} from '../support/recordFormActions';
-import {flushPromises, pressButton} from '../support/renderApp';
+import {emitForeground, pressButton} from '../support/renderApp';
 import {dismissUnlocks} from '../support/unlockActions';
 
 const unrenderableCreative = {
@@ -31,8 +31,7 @@ it('keeps an unsent record through a render error and a restart', async () => {
   app.adapters.adBanner.mode = 'none';
   await pressButton('Restart');
   app.connection.clearFaults();
-  act(() => app.adapters.lifecycle.emitForeground());
-  await flushPromises();
+  await emitForeground(app);
 
   expect(await app.account.listRecords()).toMatchObject([
     {title: 'Morning walk'},

@@ -8,7 +8,7 @@ import {
   getBestStreak,
   getCurrentStreak,
 } from '../../src/domain/streak';
-import {listDatesEndingAt, TODAY} from './builders';
+import {listDatesEndingAt, TODAY} from '../support/builders';
 
 function createRuns(lastDate, dayCount) {
   return findDayRuns(listDatesEndingAt(lastDate, dayCount));

@@ -12,6 +12,7 @@ import {runSimulation} from '../../dev/simulation/runSimulation';
 import {createRealServerUnderTest} from '../../dev/simulation/ServerUnderTest';
 import type {RecordFields} from '../../src/domain/types';
 import {createServices, type Services} from '../../src/services/createServices';
+import {buildFields} from '../support/builders';
 
 jest.setTimeout(180_000);
 
@@ -26,15 +27,8 @@ const createCredentials = () => ({
   password: 'acorn2harvest',
 });
 
-const createFields = (title: string): RecordFields => ({
-  categoryId: 'everyday',
-  title,
-  date: '2020-01-01',
-  note: null,
-  distanceKm: null,
-  qualificationCode: null,
-  eventTypes: [],
-});
+const createFields = (title: string): RecordFields =>
+  buildFields({title, date: '2020-01-01'});
 
 async function waitUntil(isDone: () => boolean) {
   const deadline = Date.now() + WAIT_TIMEOUT_MS;

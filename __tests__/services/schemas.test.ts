@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {recordSchema} from '../../src/services/schemas';
-import {buildRecord} from '../domain/builders';
+import {buildRecord} from '../support/builders';
 
 describe('recordSchema', () => {
   it('accepts a record with every optional field', () => {

@@ -1,8 +1,5 @@
-import {act} from '@testing-library/react-native';
 import type {District} from '../../src/domain/catalog';
-import {createTestApp, flushPromises, openTab} from './renderApp';
-
-type TestApp = Awaited<ReturnType<typeof createTestApp>>;
+import {createTestApp, openTab, type TestApp} from './renderApp';
 
 export const jongno = {province: '서울특별시', district: '종로구'};
 
@@ -24,9 +21,4 @@ export async function createLocatedApp(
 export async function launchOnRegionsTab(app: TestApp) {
   await app.launchSignedIn();
   await openTab('Regions');
-}
-
-export async function emitForeground(app: TestApp) {
-  act(() => app.adapters.lifecycle.emitForeground());
-  await flushPromises();
 }

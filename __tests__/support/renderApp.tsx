@@ -1,13 +1,16 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
 import {
   createFakeAdapters,
   type FakeAdapterOptions,
 } from '../../dev/fakes/createFakeAdapters';
 import {FaultInjector} from '../../dev/memoryServer/FaultInjector';
 import {MemoryServer} from '../../dev/memoryServer/MemoryServer';
+import {addRemoteRecords} from '../../dev/sampleData/remoteWrites';
 import {SampleAccount} from '../../dev/sampleData/SampleAccount';
 import {DotoryApp} from '../../src/DotoryApp';
 import {createServices} from '../../src/services/createServices';
+import {TODAY} from './builders';
 
 const apiUrl = 'https://api.test';
 
@@ -60,6 +63,22 @@ export async function createTestApp(options: FakeAdapterOptions = {}) {
   return {account, adapters, connection, server, launch, launchSignedIn};
 }
 
+export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
+export type RemoteRecords = Parameters<typeof addRemoteRecords>[1];
+
+/** Returns an app whose account holds `records`, dated `TODAY` unless stated. Their unlocks are seen, so no overlay plays. */
+export async function createAppWithRecords(
+  records: RemoteRecords,
+  options?: FakeAdapterOptions,
+) {
+  const app = await createTestApp(options);
+  await addRemoteRecords(
+    app.account,
+    records.map(record => ({date: TODAY, ...record})),
+  );
+  return app;
+}
+
 /** Lets storage writes and in-memory requests finish, inside `act`. */
 export function flushPromises() {
   return act(() => new Promise(resolve => setTimeout(resolve, 0)));
@@ -72,5 +91,23 @@ export async function pressButton(name: string | RegExp) {
 
 export async function openTab(name: string) {
   fireEvent.press((await screen.findAllByRole('button', {name})).at(-1)!);
+  await flushPromises();
+}
+
+export async function pullToRefresh() {
+  const control = screen.UNSAFE_getAllByType(RefreshControl).at(-1)!;
+  await act(() => control.props.onRefresh());
+}
+
+export async function emitForeground({adapters}: Pick<TestApp, 'adapters'>) {
+  act(() => adapters.lifecycle.emitForeground());
+  await flushPromises();
+}
+
+export async function setOnline(
+  {adapters}: Pick<TestApp, 'adapters'>,
+  isOnline: boolean,
+) {
+  act(() => adapters.network.setOnline(isOnline));
   await flushPromises();
 }

@@ -4,7 +4,8 @@ import {
 } from '../../dev/sampleData/createSampleAccounts';
 import {generateHistory} from '../../dev/sampleData/generateHistory';
 import {findCategory} from '../../src/domain/catalog';
-import {getBookCounter, getSlot, getToday} from '../support/bookActions';
+import {getBookCounter, getSlot} from '../support/bookActions';
+import {getToday} from '../support/dates';
 import {fillRecordForm, saveRecord} from '../support/recordFormActions';
 import {expect, test} from '../support/test';
 import {dismissUnlocks, skipUnlockAnimation} from '../support/unlockActions';

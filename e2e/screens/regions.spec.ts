@@ -4,7 +4,7 @@ import type {DeviceState} from '../../dev/preview/deviceState';
 import {addPastVisits} from '../../dev/sampleData/createSampleAccounts';
 import {districts, findProvince} from '../../src/domain/catalog';
 import {addCalendarDays} from '../../src/domain/dates';
-import {getToday} from '../support/bookActions';
+import {getToday} from '../support/dates';
 import {
   addSeenVisits,
   getCelebration,

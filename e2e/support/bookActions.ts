@@ -1,9 +1,7 @@
 import type {Locator} from '@playwright/test';
 import type {TFunction} from 'i18next';
 import escapeRegExp from 'lodash-es/escapeRegExp';
-import {FakeClock} from '../../dev/fakes/FakeClock';
 import {achievements, findAchievement} from '../../src/domain/catalog';
-import {toLocalDate} from '../../src/domain/dates';
 import type {Phone} from './Phone';
 
 /** Matches the slot in either language, locked or unlocked. */
@@ -28,9 +26,4 @@ export function getBookCounter(
     }),
     exact: true,
   });
-}
-
-/** The real date in Seoul, the zone of the simulated phone. */
-export function getToday(): string {
-  return toLocalDate(new FakeClock().getNow());
 }

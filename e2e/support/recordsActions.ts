@@ -1,8 +1,6 @@
 import type {Locator} from '@playwright/test';
 import type {TFunction} from 'i18next';
 import escapeRegExp from 'lodash-es/escapeRegExp';
-import {FakeClock} from '../../dev/fakes/FakeClock';
-import {addCalendarDays, toLocalDate} from '../../src/domain/dates';
 import type {LaunchOptions, Phone} from './Phone';
 import {
   fillRecordForm,
@@ -77,11 +75,6 @@ export async function openFailureNotice(
   count = 1,
 ): Promise<void> {
   await phone.getText(t('records.failure.title', {count})).click();
-}
-
-/** Returns the date `dayCount` days before today in Seoul. */
-export function getPastDate(dayCount: number): string {
-  return addCalendarDays(toLocalDate(new FakeClock().getNow()), -dayCount);
 }
 
 /** Launches the app on the Records tab and waits for the row titled `title`. */

@@ -3,7 +3,7 @@ import type {TFunction} from 'i18next';
 import escapeRegExp from 'lodash-es/escapeRegExp';
 import type {SampleAccount} from '../../dev/sampleData/SampleAccount';
 import type {District} from '../../src/domain/catalog';
-import {getToday} from './bookActions';
+import {getToday} from './dates';
 import type {Phone} from './Phone';
 
 export function getCheckButton(phone: Phone, t: TFunction): Locator {

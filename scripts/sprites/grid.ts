@@ -44,7 +44,7 @@ export function getSize(grid: Grid): Size {
 }
 
 /** Returns TRANSPARENT for coordinates outside the grid. */
-export function getPixel(grid: Grid, x: number, y: number): string {
+function getPixel(grid: Grid, x: number, y: number): string {
   return grid[y]?.[x] ?? TRANSPARENT;
 }
 

@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeError} from '../i18n/describeError';
 import {useToast} from './Toast';
@@ -6,5 +7,8 @@ import {useToast} from './Toast';
 export function useErrorToast(): (error: unknown) => void {
   const {t} = useTranslation();
   const showToast = useToast();
-  return error => showToast(describeError(t, error), 'error');
+  return useCallback(
+    error => showToast(describeError(t, error), 'error'),
+    [showToast, t],
+  );
 }

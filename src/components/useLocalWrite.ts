@@ -1,7 +1,6 @@
 import {useCallback, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {describeError} from '../i18n/describeError';
 import {useToast} from './Toast';
+import {useErrorToast} from './useErrorToast';
 
 type RunWrite = (
   write: () => Promise<unknown>,
@@ -10,8 +9,8 @@ type RunWrite = (
 
 /** Returns a function that runs a write and shows its outcome. It ignores calls while a write is in progress. */
 export function useLocalWrite(): RunWrite {
-  const {t} = useTranslation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const isWritingRef = useRef(false);
   return useCallback<RunWrite>(
     async (write, successMessage) => {
@@ -23,11 +22,11 @@ export function useLocalWrite(): RunWrite {
         await write();
         showToast(successMessage);
       } catch (error) {
-        showToast(describeError(t, error), 'error');
+        showError(error);
       } finally {
         isWritingRef.current = false;
       }
     },
-    [showToast, t],
+    [showError, showToast],
   );
 }

@@ -13,7 +13,6 @@ export const lightPalette = {
   primaryEdge: '#115293',
   field: '#f7f7f7',
   fieldBorder: '#8e8e8e',
-  pressed: '#eceff3',
   track: '#dfe3ec',
   backdrop: 'rgba(20, 18, 34, 0.64)',
 
@@ -66,7 +65,6 @@ export const darkPalette: Palette = {
   primaryEdge: '#115293',
   field: '#161616',
   fieldBorder: '#707070',
-  pressed: '#2b2c31',
   track: '#353844',
   backdrop: 'rgba(0, 0, 0, 0.72)',
 

@@ -3,10 +3,9 @@ import {AccessibilityInfo} from 'react-native';
 import {locationPresets} from '../../../dev/fakes/locationPresets';
 import {
   createLocatedApp,
-  emitForeground,
   launchOnRegionsTab,
 } from '../../support/regionActions';
-import {openTab} from '../../support/renderApp';
+import {emitForeground, openTab} from '../../support/renderApp';
 
 const DAY_MS = 86_400_000;
 

@@ -3,10 +3,9 @@ import {AccessibilityInfo} from 'react-native';
 import {locationPresets} from '../../../dev/fakes/locationPresets';
 import {
   createLocatedApp,
-  emitForeground,
   launchOnRegionsTab,
 } from '../../support/regionActions';
-import {openTab, pressButton} from '../../support/renderApp';
+import {emitForeground, openTab, pressButton} from '../../support/renderApp';
 
 const checkButton = {name: 'Check here now'};
 const route = 'POST /regions/check';

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {ZonedDate} from '../../../dev/fakes/ZonedDate';
 import {createAccountJson} from '../../../src/domain/export';
-import {buildRecord, buildUnlock, buildVisit} from '../builders';
+import {buildRecord, buildUnlock, buildVisit} from '../../support/builders';
 
 const now = new ZonedDate(Date.parse('2027-01-10T03:00:00Z'), 'Asia/Seoul');
 

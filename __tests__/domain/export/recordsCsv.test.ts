@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import {createRecordsCsv} from '../../../src/domain/export';
-import {buildRecord} from '../builders';
+import {buildRecord} from '../../support/builders';
 
 const now = new Date(2027, 0, 10, 12);
 

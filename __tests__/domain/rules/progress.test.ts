@@ -4,7 +4,7 @@ import {
   listAllClearRequirements,
   summarizeActivity,
 } from '../../../src/domain/rules';
-import {buildRecord, buildVisit, TODAY} from '../builders';
+import {buildRecord, buildVisit, TODAY} from '../../support/builders';
 
 function getProgressOf(id, {records = [], visits = [], unlockedIds = []}) {
   return getProgress(

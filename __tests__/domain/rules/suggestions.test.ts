@@ -9,7 +9,7 @@ import {
   getProgress,
   summarizeActivity,
 } from '../../../src/domain/rules';
-import {buildRecord, TODAY} from '../builders';
+import {buildRecord, TODAY} from '../../support/builders';
 
 describe('findClosestAchievement', () => {
   const summary = summarizeActivity(

@@ -4,7 +4,7 @@ import {
   previewUnlocks,
   summarizeActivity,
 } from '../../../src/domain/rules';
-import {buildRecord, buildVisit, TODAY} from '../builders';
+import {buildRecord, buildVisit, TODAY} from '../../support/builders';
 
 function previewIds(otherRecords, record, unlockedIds = ['first_record']) {
   const summary = summarizeActivity(otherRecords, []);

@@ -1,7 +1,7 @@
 import vectors from '../../../catalog/rule-vectors.json';
 import {achievements, findDistrictByCode} from '../../../src/domain/catalog';
 import {findNewUnlocks, summarizeActivity} from '../../../src/domain/rules';
-import {buildRecord, listDatesEndingAt} from '../builders';
+import {buildRecord, listDatesEndingAt} from '../../support/builders';
 
 function expandRecord({repeatCount = 1, consecutiveDayCount = 1, ...fields}) {
   return listDatesEndingAt(fields.date, consecutiveDayCount).flatMap(date =>

@@ -1,5 +1,5 @@
 import {buildCalendarMarks} from '../../../src/domain/statistics';
-import {buildRecord, TODAY} from '../builders';
+import {buildRecord, TODAY} from '../../support/builders';
 
 function markDates(dates, month) {
   return buildCalendarMarks(

@@ -1,6 +1,6 @@
 import {generateHistory} from '../../../dev/sampleData/generateHistory';
 import {buildHeatMap} from '../../../src/domain/statistics';
-import {buildRecord, TODAY} from '../builders';
+import {buildRecord, TODAY} from '../../support/builders';
 
 function listDays(records, year) {
   return buildHeatMap(records, year).weeks.flat().filter(Boolean);

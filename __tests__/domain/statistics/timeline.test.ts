@@ -1,5 +1,5 @@
 import {buildTimeline, listYearsWithData} from '../../../src/domain/statistics';
-import {buildRecord, buildUnlock, buildVisit} from '../builders';
+import {buildRecord, buildUnlock, buildVisit} from '../../support/builders';
 
 const record = buildRecord({date: '2016-02-29'});
 const visit = buildVisit({firstVisitedOn: '2025-12-31'});

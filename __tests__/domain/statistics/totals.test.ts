@@ -4,7 +4,7 @@ import {
   generateVisits,
 } from '../../../dev/sampleData/generateHistory';
 import {computeStatistics} from '../../../src/domain/statistics';
-import {buildRecord, listDatesEndingAt, TODAY} from '../builders';
+import {buildRecord, listDatesEndingAt, TODAY} from '../../support/builders';
 
 const formatDate = date => format(date, 'yyyy-MM-dd');
 

@@ -5,7 +5,7 @@ import {
   parseRecordDraft,
   toRuleRecord,
 } from '../../../src/domain/validation';
-import {TODAY} from '../builders';
+import {TODAY} from '../../support/builders';
 
 function buildDraft(overrides) {
   return {

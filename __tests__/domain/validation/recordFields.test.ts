@@ -1,5 +1,5 @@
 import {findRecordErrors} from '../../../src/domain/validation';
-import {buildRecord, TODAY} from '../builders';
+import {buildRecord, TODAY} from '../../support/builders';
 
 describe('findRecordErrors', () => {
   it('returns no keys for a valid record', () => {

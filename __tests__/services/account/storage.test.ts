@@ -1,4 +1,5 @@
-import {buildFields, setUpEnvironment} from '../support/TestDevice';
+import {buildFields} from '../../support/builders';
+import {setUpEnvironment} from '../support/TestDevice';
 
 const environment = setUpEnvironment();
 let device;

@@ -1,4 +1,4 @@
-import {listDatesEndingAt} from '../../domain/builders';
+import {listDatesEndingAt} from '../../support/builders';
 import {setUpEnvironment} from '../support/TestDevice';
 
 const environment = setUpEnvironment();

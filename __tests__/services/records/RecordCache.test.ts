@@ -1,5 +1,5 @@
 import {RecordCache} from '../../../src/services/records/RecordCache';
-import {buildRecord} from '../../domain/builders';
+import {buildRecord} from '../../support/builders';
 
 function buildRecords(count) {
   return Array.from({length: count}, (_, index) =>

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {addCalendarDays} from '../../../src/domain/dates';
 import {summarizeActivity} from '../../../src/domain/rules';
-import {buildFields, setUpEnvironment} from '../support/TestDevice';
+import {buildFields} from '../../support/builders';
+import {setUpEnvironment} from '../support/TestDevice';
 
 const environment = setUpEnvironment();
 let device;

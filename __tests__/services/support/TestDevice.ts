@@ -5,8 +5,7 @@ import {FaultInjector} from '../../../dev/memoryServer/FaultInjector';
 import {MemoryServer} from '../../../dev/memoryServer/MemoryServer';
 import {getStreakDayCount} from '../../../src/services/account/accountState';
 import {createServices} from '../../../src/services/createServices';
-import {getRecordFields} from '../../../src/services/records/getRecordFields';
-import {buildRecord} from '../../domain/builders';
+import {buildFields, buildRecord} from '../../support/builders';
 
 export const NOW = '2027-01-10T12:00:00+09:00';
 export const PASSWORD = 'acorn-2027-oak';
@@ -24,10 +23,6 @@ export const REFUSED = {
     fieldErrors: {date: 'in_future'},
   },
 } as const;
-
-export function buildFields(overrides = {}) {
-  return getRecordFields(buildRecord(overrides));
-}
 
 /** Resolves when every promise chain that waits for neither a timer nor a held request has ended. */
 export function flushPromises() {

@@ -1,4 +1,5 @@
-import {buildFields, REFUSED, setUpEnvironment} from '../support/TestDevice';
+import {buildFields} from '../../support/builders';
+import {REFUSED, setUpEnvironment} from '../support/TestDevice';
 
 const environment = setUpEnvironment();
 let device;

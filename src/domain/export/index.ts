@@ -1,3 +1,3 @@
 export {createAccountJson} from './accountJson';
 export {createRecordsCsv} from './recordsCsv';
-export type {AccountSnapshot, ExportFile, SnapshotRecord} from './snapshot';
+export type {ExportFile} from './snapshot';

@@ -5,7 +5,7 @@ import {countDaysBetween, getWeekday, listDates} from '../dates';
 import type {LocalDate, RecordFields} from '../types';
 import {filterByPeriod} from './history';
 
-export const MAX_HEAT_LEVEL = 4;
+const MAX_HEAT_LEVEL = 4;
 
 export interface HeatMapDay {
   date: LocalDate;

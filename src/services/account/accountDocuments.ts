@@ -9,7 +9,7 @@ import {
 import {parseDocument, type StoredValues} from '../storage/DocumentStorage';
 
 /** An account's small documents. Each is stored under its own name. */
-export const documentSchemas = {
+const documentSchemas = {
   /** Null until the first pull. `pulledOn` is the day that `streakDayCount` refers to. */
   book: v.nullable(
     v.object({...bookSchema.entries, pulledOn: localDateSchema}),

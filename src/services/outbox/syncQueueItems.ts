@@ -5,8 +5,6 @@ interface SyncQueueItemBase {
   /** This device's version. For a delete, the record that the user deleted. */
   record: LifeRecord;
   action: 'create' | 'update' | 'delete';
-  /** The time of the latest queued write, with the device's UTC offset. */
-  writtenAt: string;
 }
 
 /** The server refused the content. Offer `retry`, editing and `discard`. */
@@ -52,7 +50,6 @@ export function createSyncQueueItem(
   const base: SyncQueueItemBase = {
     record: last.record,
     action: !isDelete && first.kind === 'create' ? 'create' : last.kind,
-    writtenAt: last.writtenAt,
   };
   if (!first.failure) {
     return {...base, status: 'pending'};

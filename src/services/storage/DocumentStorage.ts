@@ -4,7 +4,7 @@ import type {KeyValueStorage} from '../../platform/storage/KeyValueStorage';
 import {ignoreServiceError} from '../errors';
 import {guardStorage} from './StorageError';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** Replaces a value within an atomic write, until the key itself is removed. */
 const REMOVAL_MARKER = '';

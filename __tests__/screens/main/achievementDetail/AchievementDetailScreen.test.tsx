@@ -1,23 +1,19 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createUuid} from '../../../../dev/fakes/createUuid';
+import {buildFields, buildStreak} from '../../../support/builders';
 import {
+  createAppWithRecords,
   createTestApp,
-  flushPromises,
+  openTab,
   pressButton,
+  setOnline,
+  type TestApp,
 } from '../../../support/renderApp';
 import {dismissUnlocks} from '../../../support/unlockActions';
-import {
-  buildFields,
-  buildStreak,
-  createAppWithRecords,
-  selectCategory,
-} from '../book/bookHelpers';
-
-type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 
 async function openDetail(app: TestApp, category: string, caption: string) {
   await app.launchSignedIn();
-  await selectCategory(category);
+  await openTab(category);
   await pressButton(new RegExp(`^${caption}, `));
 }
 
@@ -93,8 +89,7 @@ describe('an unlocked entry', () => {
     await dismissUnlocks();
     expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
 
-    act(() => app.adapters.network.setOnline(true));
-    await flushPromises();
+    await setOnline(app, true);
 
     expect(screen.getByText('Unlocked')).toBeOnTheScreen();
     expect(screen.queryByText('Waiting to sync')).toBeNull();

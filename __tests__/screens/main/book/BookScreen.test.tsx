@@ -1,23 +1,17 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {RefreshControl} from 'react-native';
 import {Slot} from '../../../../src/screens/main/book/Slot';
+import {buildFields, buildStreak} from '../../../support/builders';
 import {
-  createTestApp,
-  flushPromises,
-  pressButton,
-} from '../../../support/renderApp';
-import {
-  buildFields,
-  buildStreak,
   createAppWithRecords,
-  selectCategory,
-} from './bookHelpers';
+  createTestApp,
+  emitForeground,
+  openTab,
+  pressButton,
+  pullToRefresh,
+  setOnline,
+} from '../../../support/renderApp';
 
 const invitation = 'Your story so far';
-
-async function pullToRefresh() {
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-}
 
 it('exposes all 59 slots without scrolling', async () => {
   await (await createTestApp()).launchSignedIn();
@@ -33,7 +27,7 @@ it('exposes all 59 slots without scrolling', async () => {
 it('shows only the selected category', async () => {
   await (await createTestApp()).launchSignedIn();
 
-  await selectCategory('Exercise');
+  await openTab('Exercise');
 
   expect(screen.getAllByLabelText(/, locked/)).toHaveLength(8);
 });
@@ -53,7 +47,7 @@ it.each([
   ]);
   await app.launchSignedIn();
 
-  await selectCategory('Exercise');
+  await openTab('Exercise');
 
   expect(screen.getByRole('button', {name})).toBeOnTheScreen();
 });
@@ -64,7 +58,7 @@ it.each([
 ])('labels an unlock of %s "%s"', async (date, label) => {
   await (await createAppWithRecords([buildFields({date})])).launchSignedIn();
 
-  await selectCategory('Everyday');
+  await openTab('Everyday');
 
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
@@ -79,8 +73,7 @@ it('ends the streak on foreground while offline', async () => {
   act(() => adapters.network.setOnline(false));
   const foregroundOn = async (date: string) => {
     adapters.clock.setNow(`${date}T09:00:00+09:00`);
-    act(() => adapters.lifecycle.emitForeground());
-    await flushPromises();
+    await emitForeground({adapters});
   };
 
   await foregroundOn('2027-01-09');
@@ -120,7 +113,7 @@ it('shows no invitation once the account has a record', async () => {
 it('re-renders only the slots whose state changed', async () => {
   const app = await createAppWithRecords([buildFields()]);
   await app.launchSignedIn();
-  await selectCategory('Everyday');
+  await openTab('Everyday');
   // A render of a slot passes a new props object to its child.
   const readChildProps = () =>
     screen.UNSAFE_getAllByType(Slot.type).map(({props, children}) => ({
@@ -162,8 +155,7 @@ describe('on a new device', () => {
     await app.launchSignedIn();
     await screen.findByText(/not on this phone yet/);
 
-    act(() => app.adapters.network.setOnline(true));
-    await flushPromises();
+    await setOnline(app, true);
 
     expect(await screen.findByLabelText('0 of 59 unlocked')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {emitForeground} from '../../../support/regionActions';
 import {
   createTestApp,
+  emitForeground,
   flushPromises,
   openTab,
   pressButton,

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   addRemoteRecords,
   deleteRemoteRecord,
@@ -8,7 +8,7 @@ import type {RecordFields} from '../../../../src/domain/types';
 import {isFormOpen, typeText} from '../../../support/recordFormActions';
 import {
   createTestApp,
-  flushPromises,
+  emitForeground,
   openTab,
   pressButton,
 } from '../../../support/renderApp';
@@ -32,8 +32,7 @@ async function launchEditor(records = [run]) {
   return {
     ...app,
     async pullChanges() {
-      act(() => app.adapters.lifecycle.emitForeground());
-      await flushPromises();
+      await emitForeground(app);
     },
   };
 }

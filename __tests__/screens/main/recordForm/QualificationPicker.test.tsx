@@ -1,8 +1,12 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {listKeystrokes} from '../../../../dev/listKeystrokes';
 import {searchQualifications} from '../../../../src/domain/qualificationSearch';
 import {launchNewRecord, typeText} from '../../../support/recordFormActions';
-import {flushPromises, pressButton} from '../../../support/renderApp';
+import {
+  emitForeground,
+  flushPromises,
+  pressButton,
+} from '../../../support/renderApp';
 
 const searchLabel = 'Search qualifications';
 const engineerRow = {
@@ -43,8 +47,7 @@ it('keeps the input and the results through Hangul composition and syncs', async
 
   for (const text of listKeystrokes('정보')) {
     await searchFor(text);
-    act(() => adapters.lifecycle.emitForeground());
-    await flushPromises();
+    await emitForeground({adapters});
 
     // A remounted input would lose the focus and the composing syllable.
     expect(screen.getByLabelText(searchLabel) === input).toBe(true);

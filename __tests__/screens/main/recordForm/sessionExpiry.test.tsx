@@ -1,8 +1,8 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {launchNewRecord, typeText} from '../../../support/recordFormActions';
 import {
   credentials,
-  flushPromises,
+  emitForeground,
   pressButton,
 } from '../../../support/renderApp';
 
@@ -10,8 +10,7 @@ async function expireSessionWhileTyping() {
   const app = await launchNewRecord('everyday');
   typeText('Title', 'Morning walk');
   app.server.revokeSessions(credentials.loginId);
-  act(() => app.adapters.lifecycle.emitForeground());
-  await flushPromises();
+  await emitForeground(app);
   return app;
 }
 

@@ -1,12 +1,12 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {millisecondsInDay} from 'date-fns/constants';
-import {flushPromises, pressButton} from '../../../support/renderApp';
+import {listRowTitles, openRecordsTab} from '../../../support/recordsActions';
 import {
-  listRowTitles,
-  openRecordsTab,
-  selectTab,
+  emitForeground,
+  openTab,
+  pressButton,
   type TestApp,
-} from './recordsTab';
+} from '../../../support/renderApp';
 
 let app: TestApp;
 
@@ -16,7 +16,7 @@ beforeEach(async () => {
     {title: 'Haircut', date: '2027-01-05'},
     {title: 'Picnic'},
   ]);
-  await selectTab('Calendar');
+  await openTab('Calendar');
 });
 
 it("starts with today's records", () => {
@@ -57,8 +57,7 @@ it('opens the form on the chosen day', async () => {
 
 it('follows today across midnight', async () => {
   app.adapters.clock.offsetMs += millisecondsInDay;
-  act(() => app.adapters.lifecycle.emitForeground());
-  await flushPromises();
+  await emitForeground(app);
 
   expect(screen.getByLabelText('New record on 11 Jan 2027')).toBeVisible();
 });

@@ -1,21 +1,24 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {RefreshControl} from 'react-native';
 import {SwipeRow} from 'react-native-swipe-list-view';
 import {
   addRemoteRecords,
   listRemoteTitles,
 } from '../../../../dev/sampleData/remoteWrites';
-import {flushPromises, pressButton} from '../../../support/renderApp';
 import {
   chooseFromMenu,
-  createAppWithRecords,
   deleteRecord,
   getRow,
   launchOnRecordsTab,
   listRowTitles,
   openRecordsTab,
+} from '../../../support/recordsActions';
+import {
+  createAppWithRecords,
+  flushPromises,
+  pressButton,
+  pullToRefresh,
   setOnline,
-} from './recordsTab';
+} from '../../../support/renderApp';
 
 const emptyMessage = 'No records yet — log your first one.';
 const run = {
@@ -25,11 +28,6 @@ const run = {
   distanceKm: 3.2,
   note: 'Windy',
 } as const;
-
-async function pullToRefresh() {
-  const control = screen.UNSAFE_getAllByType(RefreshControl).at(-1)!;
-  await act(() => control.props.onRefresh());
-}
 
 describe('list', () => {
   it('invites a new account to log its first record', async () => {

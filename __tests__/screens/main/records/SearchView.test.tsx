@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
-import {flushPromises, pressButton} from '../../../support/renderApp';
-import {listRowTitles, openRecordsTab, selectTab} from './recordsTab';
+import {listRowTitles, openRecordsTab} from '../../../support/recordsActions';
+import {flushPromises, openTab, pressButton} from '../../../support/renderApp';
 
 async function typeQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Search'), query);
@@ -27,7 +27,7 @@ it('counts the matches in titles and notes', async () => {
 });
 
 it('filters by category without a query', async () => {
-  await selectTab('Everyday');
+  await openTab('Everyday');
 
   expect(listRowTitles()).toEqual(['Picnic', 'Haircut']);
 });
@@ -40,7 +40,7 @@ it('says that nothing matches', async () => {
 
 it('widens a search with no match to all categories', async () => {
   await typeQuery('haircut');
-  await selectTab('Travel');
+  await openTab('Travel');
 
   await pressButton('Search all');
 

@@ -4,16 +4,19 @@ import {
   editRemoteRecord,
   listRemoteTitles,
 } from '../../../../dev/sampleData/remoteWrites';
-import {openTab, pressButton} from '../../../support/renderApp';
 import {
   chooseFromMenu,
-  createAppWithRecords,
   deleteRecord,
   launchOnRecordsTab,
   openRecordsTab,
+} from '../../../support/recordsActions';
+import {
+  createAppWithRecords,
+  openTab,
+  pressButton,
   setOnline,
   type TestApp,
-} from '../records/recordsTab';
+} from '../../../support/renderApp';
 
 const picnic = {title: 'Picnic', date: '2027-01-03'};
 const refusal = {

@@ -1,12 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, Modal, Platform, StatusBar} from 'react-native';
 import {UnlockCanvas} from '../../../../src/screens/main/unlock/UnlockCanvas';
+import {buildFields} from '../../../support/builders';
 import {
   createTestApp,
   flushPromises,
   pressButton,
 } from '../../../support/renderApp';
-import {buildFields} from '../book/bookHelpers';
 
 const heading = 'Achievement unlocked!';
 

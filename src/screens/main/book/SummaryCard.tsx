@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
+import {Counter} from '../../../components/Counter';
 import {FlatPressable} from '../../../components/FlatPressable';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Tag} from '../../../components/Tag';
@@ -33,16 +34,7 @@ export function SummaryCard({book}: {book: Book}): ReactElement {
           accessible
           role="img"
           aria-label={t('book.unlockedCount', counts)}>
-          <AppText
-            variant="heading"
-            color="textSecondary"
-            maxFontSizeMultiplier={1}
-            style={styles.counter}>
-            <AppText variant="display" maxFontSizeMultiplier={1}>
-              {counts.current}
-            </AppText>
-            {` / ${counts.target}`}
-          </AppText>
+          <Counter {...counts} />
         </View>
         {closest && <ClosestEntry {...closest} />}
         {!closest && !isComplete && (
@@ -105,7 +97,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  counter: {lineHeight: 44},
   closest: {
     flex: 1,
     flexDirection: 'row',

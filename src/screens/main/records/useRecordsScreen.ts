@@ -1,8 +1,9 @@
-import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
 import {useRecords} from '../../../context/useRecords';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
+import {useFocusedValue} from '../../../utils/useFocusedValue';
 import type {RecordsView} from './ViewSwitch';
 
 interface RecordsScreenState {
@@ -13,19 +14,8 @@ interface RecordsScreenState {
   setIsSearching: (isSearching: boolean) => void;
 }
 
-/** Keeps the last shown records while the tab is hidden, so that it does no grouping or searching then. */
-function useShownRecords(): readonly LocalRecord[] {
-  const records = useRecords();
-  const isFocused = useIsFocused();
-  const [shownRecords, setShownRecords] = useState(records);
-  if (isFocused && shownRecords !== records) {
-    setShownRecords(records);
-  }
-  return shownRecords;
-}
-
 export function useRecordsScreen(): RecordsScreenState {
-  const records = useShownRecords();
+  const records = useFocusedValue(useRecords());
   const [view, setView] = useState<RecordsView>('list');
   const [isSearching, setIsSearching] = useState(false);
 

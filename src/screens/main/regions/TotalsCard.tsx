@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
+import {Counter} from '../../../components/Counter';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {RegionCheckPanel} from '../../../components/regionCheck/RegionCheckPanel';
 import {SceneIntro} from '../../../components/SceneIntro';
@@ -57,16 +58,7 @@ function Totals({districtCount, provinceCount}: TotalsProps): ReactElement {
         size={72}
       />
       <View style={styles.textColumn}>
-        <AppText
-          variant="heading"
-          color="textSecondary"
-          maxFontSizeMultiplier={1}
-          style={styles.counter}>
-          <AppText variant="display" maxFontSizeMultiplier={1}>
-            {counts.current}
-          </AppText>
-          {` / ${counts.target}`}
-        </AppText>
+        <Counter {...counts} />
         <ProgressBar
           {...counts}
           maxSegmentCount={23}
@@ -84,5 +76,4 @@ function Totals({districtCount, provinceCount}: TotalsProps): ReactElement {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   textColumn: {flex: 1, gap: spacing.xs},
-  counter: {lineHeight: 44},
 });

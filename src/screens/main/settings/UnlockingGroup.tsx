@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {SettingsGroup} from '../../../components/SettingsGroup';
-import {useToast} from '../../../components/Toast';
+import {SystemSettingsButton} from '../../../components/SystemSettingsButton';
 import {useErrorToast} from '../../../components/useErrorToast';
 import {useAccount} from '../../../context/useAccount';
 import {useNotificationPermission} from '../../../context/useNotificationPermission';
@@ -89,21 +89,9 @@ function NotificationRow(): ReactElement {
 }
 
 function BlockedHint({message}: {message: string}): ReactElement {
-  const {t} = useTranslation();
-  const {linkOpener} = useServices().adapters;
-  const showToast = useToast();
   return (
     <Notice tone="warning" message={message}>
-      <Button
-        variant="secondary"
-        size="small"
-        label={t('common.openSettings')}
-        onPress={() =>
-          linkOpener
-            .openSystemSettings()
-            .catch(() => showToast(t('settings.systemSettingsFailed'), 'error'))
-        }
-      />
+      <SystemSettingsButton />
     </Notice>
   );
 }

@@ -6,7 +6,9 @@ export interface TextDifference {
 }
 
 function countCommonTokens(tokens: string[], otherTokens: string[]): number {
-  const index = tokens.findIndex((token, i) => token !== otherTokens[i]);
+  const index = tokens.findIndex(
+    (token, tokenIndex) => token !== otherTokens[tokenIndex],
+  );
   return index === -1 ? tokens.length : index;
 }
 

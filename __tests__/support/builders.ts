@@ -1,4 +1,5 @@
 import {addCalendarDays} from '../../src/domain/dates';
+import {getRecordFields} from '../../src/services/records/getRecordFields';
 
 export const TODAY = '2027-01-10';
 
@@ -17,6 +18,11 @@ export function buildRecord(overrides = {}) {
     updatedAt: '2027-01-10T03:00:00Z',
     ...overrides,
   };
+}
+
+/** Returns the part of `buildRecord` that the user enters. */
+export function buildFields(overrides = {}) {
+  return getRecordFields(buildRecord(overrides));
 }
 
 export function buildVisit(overrides = {}) {
@@ -45,4 +51,11 @@ export function listDatesEndingAt(lastDate, dayCount) {
   return Array.from({length: dayCount}, (_, index) =>
     addCalendarDays(lastDate, -index),
   );
+}
+
+/** Returns the fields of one record a day through `lastDate`, oldest first. */
+export function buildStreak(lastDate, dayCount) {
+  return listDatesEndingAt(lastDate, dayCount)
+    .reverse()
+    .map(date => buildFields({date}));
 }
