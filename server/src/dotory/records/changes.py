@@ -2,6 +2,7 @@
 
 import re
 
+from pydantic_core import to_json
 from sqlalchemy import func, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -9,9 +10,10 @@ from dotory.account.models import UserRow
 from dotory.auth.context import UserContext
 from dotory.errors import ApiError, ErrorCode
 from dotory.records.queries import SELECT_CHANGES
-from dotory.records.schemas import RecordPage
+from dotory.records.schemas import Record
 
 CURSOR_PATTERN = re.compile(r"(?P<epoch>[0-9a-f]{32})\.(?P<change_number>[0-9]{1,18})")
+RECORD_KEYS = [field.alias for field in Record.model_fields.values()]
 
 
 def format_cursor(context: UserContext, change_number: int) -> str:
@@ -29,7 +31,8 @@ def parse_cursor(context: UserContext, cursor: str) -> int:
     return int(match["change_number"])
 
 
-async def list_changes(context: UserContext, cursor: str | None, limit: int) -> RecordPage:
+async def list_changes(context: UserContext, cursor: str | None, limit: int) -> bytes:
+    """Return a RecordPage as JSON. A model for each row would slow the request by a fifth."""
     after_change_number = parse_cursor(context, cursor) if cursor else 0
     result = await context.connection.execute(
         SELECT_CHANGES,
@@ -39,15 +42,18 @@ async def list_changes(context: UserContext, cursor: str | None, limit: int) -> 
             "row_count": limit + 1,
         },
     )
-    # Pydantic validates a dict several times faster than a RowMapping.
-    column_names = tuple(result.keys())
-    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+    rows = result.all()
     page = rows[:limit]
-    return RecordPage(
-        records=[row for row in page if not row["is_deleted"]],
-        deleted_ids=[row["id"] for row in page if row["is_deleted"]],
-        cursor=format_cursor(context, page[-1]["change_number"] if page else after_change_number),
-        has_more=len(rows) > limit,
+    last_change_number = page[-1].change_number if page else after_change_number
+    # Each row starts with the fields of Record, in order; zip drops the columns after them.
+    records = [dict(zip(RECORD_KEYS, row, strict=False)) for row in page if not row.is_deleted]
+    return to_json(
+        {
+            "records": records,
+            "deletedIds": [row.id for row in page if row.is_deleted],
+            "cursor": format_cursor(context, last_change_number),
+            "hasMore": len(rows) > limit,
+        }
     )
 
 

@@ -11,14 +11,19 @@ from dotory.records.schemas import RecordCreate, RecordPage, RecordUpdate, Recor
 router = APIRouter(tags=["records"])
 
 
-@router.get("/records", responses=describe_private_errors(ErrorCode.CURSOR_INVALID))
+@router.get(
+    "/records",
+    response_model=RecordPage,
+    responses=describe_private_errors(ErrorCode.CURSOR_INVALID),
+)
 async def list_record_changes(
     context: UserContextDependency,
     cursor: str | None = None,
     limit: Annotated[int, Query(ge=1, le=1000)] = 500,
-) -> RecordPage:
+) -> Response:
     """List the changes since `cursor`, oldest change first."""
-    return await changes.list_changes(context, cursor, limit)
+    page_json = await changes.list_changes(context, cursor, limit)
+    return Response(page_json, media_type="application/json")
 
 
 @router.post(
