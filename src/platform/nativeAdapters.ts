@@ -1,8 +1,8 @@
 import {randomUUID} from 'expo-crypto';
 
 import {createNativeAdBanner} from './ads/nativeAdBanner';
-import type {BuildSettings} from './buildSettings';
 import {nativeSystemAppearance} from './appearance/nativeSystemAppearance';
+import type {BuildSettings} from './buildSettings';
 import {nativeClipboard} from './clipboard/nativeClipboard';
 import {nativeClock} from './clock/nativeClock';
 import {nativeFileExporter} from './export/nativeFileExporter';
