@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {FlatPressable} from '../../src/components/FlatPressable';
-import {setPlatform} from '../platform/support/nativeHelpers';
+import {setPlatform} from '../platform/support/nativeEnvironment';
 import {renderComponent} from '../support/renderComponent';
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {TextBox} from '../../src/components/TextBox';
 import {lightPalette} from '../../src/theme/palette';
-import {setPlatform} from '../platform/support/nativeHelpers';
+import {setPlatform} from '../platform/support/nativeEnvironment';
 import {renderComponent} from '../support/renderComponent';
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,16 +1,14 @@
-import type {
-  ExportedFile,
-  FileExporter,
-} from '../../src/platform/export/FileExporter';
+import type {ExportFile} from '../../src/domain/export';
+import type {FileExporter} from '../../src/platform/export/FileExporter';
 
 export class FakeFileExporter implements FileExporter {
-  readonly exportedFiles: ExportedFile[] = [];
+  readonly exportedFiles: ExportFile[] = [];
   hasCachedFile = false;
   isFailing = false;
 
   constructor(private readonly onChange?: () => void) {}
 
-  async exportFile(file: ExportedFile): Promise<void> {
+  async exportFile(file: ExportFile): Promise<void> {
     if (this.isFailing) {
       throw new Error(
         `exportFile(${file.name}) failed because isFailing is set`,

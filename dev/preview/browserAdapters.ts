@@ -1,5 +1,5 @@
 import {delMany, getMany, keys, setMany} from 'idb-keyval';
-import type {ExportedFile} from '../../src/platform/export/FileExporter';
+import type {ExportFile} from '../../src/domain/export';
 import type {KeyValueStorage} from '../../src/platform/storage/KeyValueStorage';
 import type {TokenStorage} from '../../src/platform/storage/TokenStorage';
 
@@ -28,7 +28,7 @@ export async function downloadFile({
   name,
   mimeType,
   content,
-}: ExportedFile): Promise<void> {
+}: ExportFile): Promise<void> {
   const link = document.createElement('a');
   link.download = name;
   link.href = URL.createObjectURL(new Blob([content], {type: mimeType}));

@@ -94,7 +94,7 @@ export function generateVisits({
     ),
   ).sort();
   return dates.map((firstVisitedOn, index) => {
-    // The catalog starts with Seoul, so a low upper bound stays near home.
+    // The catalog starts with Seoul, so a low upper bound selects districts in or near it.
     const maxIndex = uniformInt(random, 0, unvisitedDistricts.length - 1);
     const {province, district} = unvisitedDistricts.splice(
       uniformInt(random, 0, maxIndex),

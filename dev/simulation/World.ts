@@ -92,13 +92,13 @@ export class World {
     );
   }
 
-  /** Records a violation unless `isHolding`. It does not throw, because it also runs inside the app's subscribers. */
+  /** Records a violation unless `isSatisfied`. It does not throw, because it also runs inside the app's subscribers. */
   checkInvariant(
     invariant: InvariantName,
-    isHolding: boolean,
+    isSatisfied: boolean,
     getMessage: () => string,
   ): void {
-    if (!isHolding && !this.violation) {
+    if (!isSatisfied && !this.violation) {
       this.violation = {invariant, message: getMessage()};
       this.logEvent(
         'model',

@@ -74,8 +74,8 @@ async function checkAutomaticSync(
   }
 }
 
-/** Deals with one thing that needs the user, or else pulls. Returns whether nothing did. */
-function attendDevice(device: Device, credentials: Credentials): boolean {
+/** Performs one action that `device` needs from the user, or else pulls. Returns true when it needed none. */
+function resolveNextTask(device: Device, credentials: Credentials): boolean {
   const {account} = device;
   if (!account) {
     restoreSession(device, credentials);
@@ -104,7 +104,7 @@ async function settleDevices(
       () => `The devices are not idle after ${round} rounds`,
     );
     const isIdle = devices
-      .map(device => attendDevice(device, credentials))
+      .map(device => resolveNextTask(device, credentials))
       .every(Boolean);
     idleRoundCount = isIdle ? idleRoundCount + 1 : 0;
     await world.queue.advanceTime(ROUND_DURATION_MS);

@@ -92,7 +92,7 @@ export function restoreSession(device: Device, credentials: Credentials): void {
   }
 }
 
-/** Does one thing that the device's current screen allows. */
+/** Performs one action that the device's current screen allows. */
 export function runUserAction(device: Device, credentials: Credentials): void {
   const {account, isBusy, openRecord} = device;
   if (!account) {

@@ -31,7 +31,7 @@ interface TestFixtures {
   account: SampleAccount;
   phone: Phone;
   secondPhone: Phone;
-  /** Checks or photographs the current state of `phone` under a kebab-case `name`. */
+  /** Checks or captures the current state of `phone` under a kebab-case `name`. */
   captureScreen(name: string): Promise<void>;
 }
 

@@ -100,7 +100,7 @@ export const darkPalette: Palette = {
   heat4: '#dff1ff',
 };
 
-/** The unlock overlay is a night sky in both themes. */
+/** The unlock overlay is dark in both themes. */
 export const overlayPalette = {
   background: '#1b1b32',
   ray: '#35427e',

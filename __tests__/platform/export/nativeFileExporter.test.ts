@@ -2,7 +2,7 @@ import {File, Paths} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
 
 import {nativeFileExporter} from '../../../src/platform/export/nativeFileExporter';
-import {setPlatform} from '../support/nativeHelpers';
+import {setPlatform} from '../support/nativeEnvironment';
 
 jest.mock('expo-sharing', () => ({shareAsync: jest.fn()}));
 

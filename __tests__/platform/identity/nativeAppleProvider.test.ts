@@ -4,7 +4,7 @@ import {
 } from '@invertase/react-native-apple-authentication';
 
 import {createNativeAppleProvider} from '../../../src/platform/identity/nativeAppleProvider';
-import {createNativeError, setPlatform} from '../support/nativeHelpers';
+import {createNativeError, setPlatform} from '../support/nativeEnvironment';
 
 jest.mock('@invertase/react-native-apple-authentication', () => ({
   appleAuth: {

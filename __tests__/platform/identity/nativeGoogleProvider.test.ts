@@ -1,7 +1,7 @@
 import {GoogleSignin} from '@react-native-google-signin/google-signin';
 
 import {createNativeGoogleProvider} from '../../../src/platform/identity/nativeGoogleProvider';
-import {createNativeError, setPlatform} from '../support/nativeHelpers';
+import {createNativeError, setPlatform} from '../support/nativeEnvironment';
 
 jest.mock('@react-native-google-signin/google-signin', () => ({
   GoogleSignin: {

@@ -7,7 +7,7 @@ import {
 } from '@react-native-kakao/user';
 
 import {createNativeKakaoProvider} from '../../../src/platform/identity/nativeKakaoProvider';
-import {createNativeError} from '../support/nativeHelpers';
+import {createNativeError} from '../support/nativeEnvironment';
 
 jest.mock('@react-native-kakao/core', () => ({initializeKakaoSDK: jest.fn()}));
 jest.mock('@react-native-kakao/user', () => ({

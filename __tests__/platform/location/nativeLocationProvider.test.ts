@@ -2,7 +2,7 @@ import Geolocation from 'react-native-geolocation-service';
 import {checkMultiple, requestMultiple} from 'react-native-permissions';
 
 import {nativeLocationProvider as provider} from '../../../src/platform/location/nativeLocationProvider';
-import {setPlatform} from '../support/nativeHelpers';
+import {setPlatform} from '../support/nativeEnvironment';
 
 jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock'),

@@ -8,7 +8,6 @@ export const recordForm = {
   deleteRecord: 'Delete record',
   saved: 'Record saved.',
   savedNext: 'Saved. Ready for the next one.',
-  deleted: 'Record deleted.',
   missing: 'This record has been deleted.',
   preview_one: 'Saving unlocks {{count}} achievement',
   preview_other: 'Saving unlocks {{count}} achievements',
@@ -73,11 +72,6 @@ export const recordForm = {
     message: "What you entered hasn't been saved.",
     discard: 'Discard',
     keepEditing: 'Keep editing',
-  },
-  deleteDialog: {
-    title: 'Delete this record?',
-    message:
-      "This can't be undone. Achievements it unlocked stay in your book.",
   },
   notice: {
     changedTitle: 'Changed since you opened it',

@@ -10,7 +10,6 @@ export const recordForm: typeof english = {
   deleteRecord: '기록 삭제',
   saved: '기록을 저장했어요.',
   savedNext: '저장했어요. 이어서 기록해 보세요.',
-  deleted: '기록을 삭제했어요.',
   missing: '이미 삭제된 기록이에요.',
   preview_one: '저장하면 업적 {{count}}개 달성!',
   preview_other: '저장하면 업적 {{count}}개 달성!',
@@ -75,10 +74,6 @@ export const recordForm: typeof english = {
     message: '지금 나가면 입력한 내용이 사라져요.',
     discard: '나가기',
     keepEditing: '계속 쓰기',
-  },
-  deleteDialog: {
-    title: '이 기록을 삭제할까요?',
-    message: '삭제하면 되돌릴 수 없어요. 달성한 업적은 도감에 그대로 남아요.',
   },
   notice: {
     changedTitle: '그사이 기록이 바뀌었어요',

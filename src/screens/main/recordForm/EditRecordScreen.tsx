@@ -70,7 +70,7 @@ function RecordEditor({
     setIsConfirmingDelete(false);
     form.writeAndClose(
       () => records.delete(openedRecord),
-      t('recordForm.deleted'),
+      t('records.delete.done'),
     );
   }
 
@@ -124,8 +124,8 @@ function RecordEditor({
       />
       {isConfirmingDelete && (
         <ConfirmDialog
-          title={t('recordForm.deleteDialog.title')}
-          message={t('recordForm.deleteDialog.message')}
+          title={t('records.delete.title')}
+          message={t('records.delete.message')}
           confirmLabel={t('common.delete')}
           onConfirm={deleteRecord}
           onCancel={() => setIsConfirmingDelete(false)}
