@@ -111,11 +111,18 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        "ix_records_activity",
+        "ix_records_date",
         "records",
         ["user_id", "date"],
         unique=False,
-        postgresql_include=["category_id", "qualification_code", "event_types", "distance_km"],
+        postgresql_where=sa.text("NOT is_deleted"),
+    )
+    op.create_index(
+        "ix_records_kind",
+        "records",
+        ["user_id", "category_id", "qualification_code", "event_types"],
+        unique=False,
+        postgresql_include=["distance_km"],
         postgresql_where=sa.text("NOT is_deleted"),
     )
     op.create_table(
@@ -169,12 +176,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_table("region_visits")
-    op.drop_index(
-        "ix_records_activity",
-        table_name="records",
-        postgresql_include=["category_id", "qualification_code", "event_types", "distance_km"],
-        postgresql_where=sa.text("NOT is_deleted"),
-    )
+    op.drop_index("ix_records_kind", table_name="records")
+    op.drop_index("ix_records_date", table_name="records")
     op.drop_table("records")
     op.drop_index(op.f("ix_known_addresses_expires_at"), table_name="known_addresses")
     op.drop_table("known_addresses")

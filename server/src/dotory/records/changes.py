@@ -32,7 +32,7 @@ def parse_cursor(context: UserContext, cursor: str) -> int:
 
 
 async def list_changes(context: UserContext, cursor: str | None, limit: int) -> bytes:
-    """Return a RecordPage as JSON. A model for each row would slow the request by a fifth."""
+    """Return a RecordPage as JSON. It builds no model for each row, because that is slow."""
     after_change_number = parse_cursor(context, cursor) if cursor else 0
     result = await context.connection.execute(
         SELECT_CHANGES,

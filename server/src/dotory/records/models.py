@@ -28,12 +28,16 @@ class RecordRow(UserOwned, Base):
             " = CASE WHEN is_deleted THEN 7 ELSE 0 END",
             name="content_matches_is_deleted",
         ),
-        # Covers the rule and streak queries, so they never read titles or notes.
+        # These cover the streak and rule queries, so neither reads titles or notes. The second
+        # is in the order of the rule query's GROUP BY, which then needs no sort or hash.
+        Index("ix_records_date", "user_id", "date", postgresql_where=text("NOT is_deleted")),
         Index(
-            "ix_records_activity",
+            "ix_records_kind",
             "user_id",
-            "date",
-            postgresql_include=["category_id", "qualification_code", "event_types", "distance_km"],
+            "category_id",
+            "qualification_code",
+            "event_types",
+            postgresql_include=["distance_km"],
             postgresql_where=text("NOT is_deleted"),
         ),
     )
