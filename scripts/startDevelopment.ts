@@ -4,6 +4,7 @@ import concurrently, {
 } from 'concurrently';
 import {existsSync} from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
+import once from 'lodash-es/once';
 import which from 'which';
 import {createSampleAccounts} from '../dev/sampleData/createSampleAccounts';
 import {testLogins} from '../dev/sampleData/testLogins';
@@ -96,8 +97,10 @@ async function startDevelopment(): Promise<void> {
   ]);
   await createSampleAccounts(apiUrl, ['newAccount', 'yearOfUse']);
   await waitUntilResponding(previewUrl);
-  printSummary();
-  await createSampleAccounts(apiUrl, ['largeAccount']);
+  // A session that starts while the server's clock is in the past would expire at once.
+  const printSummaryOnce = once(printSummary);
+  await createSampleAccounts(apiUrl, ['largeAccount'], printSummaryOnce);
+  printSummaryOnce();
   console.log(`${testLogins.largeAccount.loginId} has all of its records.`);
 }
 

@@ -75,6 +75,7 @@ export async function fillAccount(
   apiUrl: string,
   account: SampleAccount,
   {recordCount, language, getVisits}: SampleHistory,
+  onClockRestored?: () => void,
 ): Promise<void> {
   const today = toLocalDate(new FakeClock().getNow());
   const options = {recordCount, language, today, seed: SEED};
@@ -82,6 +83,7 @@ export async function fillAccount(
   const visits = getVisits?.(today) ?? generateVisits(options);
   const storedVisitCount = (await account.listVisits()).length;
   await addPastVisits(apiUrl, account, visits.slice(storedVisitCount));
+  onClockRestored?.();
 
   // Fixed IDs make a repeated upload harmless when the stored count has changed since.
   const records = generateHistory(options).map((fields, index) => ({
@@ -116,15 +118,22 @@ async function signInOrSignUp(
 /**
  * Creates the test logins through the API of a dev server, in order. A second
  * call resumes an interrupted one. An account whose password was changed is skipped.
+ * `onClockRestored` is called for each account once its visits no longer move the server's clock.
  */
 export async function createSampleAccounts(
   apiUrl: string,
   names = Object.keys(testLogins) as SampleAccountName[],
+  onClockRestored?: () => void,
 ): Promise<void> {
   for (const name of names) {
     const account = await signInOrSignUp(apiUrl, testLogins[name]);
     if (account && sampleHistories[name].recordCount > 0) {
-      await fillAccount(apiUrl, account, sampleHistories[name]);
+      await fillAccount(
+        apiUrl,
+        account,
+        sampleHistories[name],
+        onClockRestored,
+      );
     }
   }
 }
