@@ -1,4 +1,3 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -10,25 +9,14 @@ import {
 import type {TokenStorage} from './TokenStorage';
 
 const service = 'app.dotory.session';
-const INSTALL_MARKER_KEY = 'hasStoredToken';
 
 export function createNativeTokenStorage(): TokenStorage {
-  // The iOS keychain outlives an uninstall and this database does not,
-  // so a token without the marker belongs to an earlier installation.
-  const installStorage = createAsyncStorage('dotory-install');
-
-  async function clearToken(): Promise<void> {
-    await resetGenericPassword({service});
-  }
-
   return {
-    clearToken,
+    async clearToken() {
+      await resetGenericPassword({service});
+    },
 
     async getToken() {
-      if ((await installStorage.getItem(INSTALL_MARKER_KEY)) === null) {
-        await clearToken();
-        return null;
-      }
       const credentials = await getGenericPassword({service});
       return credentials ? credentials.password : null;
     },
@@ -42,7 +30,6 @@ export function createNativeTokenStorage(): TokenStorage {
       if (!result) {
         throw new Error(`The keychain did not store the item for ${service}.`);
       }
-      await installStorage.setItem(INSTALL_MARKER_KEY, 'true');
     },
   };
 }
