@@ -8,15 +8,23 @@ import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {Sprite} from '../../../components/Sprite';
-import {useBook} from '../../../context/useBook';
+import {useBook, type Book} from '../../../context/useBook';
 import {spacing} from '../../../theme/metrics';
+import {useFocusedValue} from '../../../utils/useFocusedValue';
 import {BookList} from './BookList';
+
+/** Lags behind a save, so that the unlock overlay is painted before the slots behind it update. */
+function useShownBook(): Book {
+  const book = useFocusedValue(useBook());
+  const deferredBook = useDeferredValue(book);
+  // Each downloaded page restarts a deferred render, so the first book is shown at once.
+  return deferredBook.isLoaded ? deferredBook : book;
+}
 
 export function BookScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  // After a save, the unlock overlay is painted before the slots behind it update.
-  const book = useDeferredValue(useBook());
+  const book = useShownBook();
   const accessory = (
     <>
       {book.isLoaded && <Streak dayCount={book.streakDayCount} />}
