@@ -1,6 +1,7 @@
-import {useMemo, type ReactElement} from 'react';
+import {useCallback, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToday} from '../../../context/useToday';
+import type {LocalDate} from '../../../domain/types';
 import {describeDate} from '../../../i18n/describeRecord';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
@@ -29,13 +30,15 @@ export function MonthlyRecordList({
       })),
     [records],
   );
+  const formatRowDate = useCallback(
+    (date: LocalDate) => describeDate(date, today, t, formatter, 'dayOfYear'),
+    [today, t, formatter],
+  );
   return (
     <RecordList
       sections={sections}
       formatSectionTitle={month => formatter.formatDate(`${month}-01`, 'month')}
-      formatRowDate={date =>
-        describeDate(date, today, t, formatter, 'dayOfYear')
-      }
+      formatRowDate={formatRowDate}
       {...listProps}
     />
   );

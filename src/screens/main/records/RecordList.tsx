@@ -19,7 +19,7 @@ export interface RecordSection {
 export interface RecordListProps {
   sections: readonly RecordSection[];
   formatSectionTitle: (key: string) => string;
-  /** Omitted when the section title is the date. */
+  /** Omitted when the section title is the date. A new function renders every row again. */
   formatRowDate?: (date: LocalDate) => string;
   header?: ReactElement;
   /** Shown in place of the rows when there are none. */
@@ -62,7 +62,7 @@ export function RecordList({
         renderItem={({item, index, section}) => (
           <RecordRow
             record={item}
-            dateText={formatRowDate?.(item.date)}
+            formatDate={formatRowDate}
             isFirst={index === 0}
             isLast={index === section.data.length - 1}
             actions={actions}
@@ -79,7 +79,8 @@ export function RecordList({
         // On Android, clipping detaches sticky headers and translated rows wrongly.
         removeClippedSubviews={false}
         initialNumToRender={10}
-        maxToRenderPerBatch={6}
+        maxToRenderPerBatch={3}
+        updateCellsBatchingPeriod={16}
         windowSize={7}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

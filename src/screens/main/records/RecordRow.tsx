@@ -8,6 +8,7 @@ import {
   type SegmentPosition,
 } from '../../../components/records/CardSegment';
 import {RecordSummary} from '../../../components/records/RecordSummary';
+import type {LocalDate} from '../../../domain/types';
 import {describeRecordDetails} from '../../../i18n/describeRecord';
 import {useFormatter} from '../../../i18n/useFormatter';
 import type {LocalRecord} from '../../../services/records/RecordIndex';
@@ -20,14 +21,14 @@ import {useTriggeredAchievements} from './useTriggeredAchievements';
 interface RecordRowProps extends SegmentPosition {
   record: LocalRecord;
   /** Undefined under the calendar, where the section title is the date. */
-  dateText: string | undefined;
+  formatDate: ((date: LocalDate) => string) | undefined;
   actions: RecordActions;
   swipeGroup: SwipeGroup;
 }
 
 export const RecordRow = memo(function RecordRow({
   record,
-  dateText,
+  formatDate,
   actions,
   swipeGroup,
   ...position
@@ -36,6 +37,7 @@ export const RecordRow = memo(function RecordRow({
   const formatter = useFormatter();
   const achievements = useTriggeredAchievements(record.id);
   const {title, note, syncState} = record;
+  const dateText = formatDate?.(record.date);
   const details = describeRecordDetails(record, formatter, dateText);
 
   const accessibleName = [
