@@ -7,12 +7,13 @@ import {
 // The `echarts/charts` index would bundle every chart type, because Metro does not tree-shake.
 import 'echarts/lib/chart/bar';
 import 'echarts/lib/component/gridSimple';
-import {useEffect, useRef, type ReactElement} from 'react';
+import {useEffect, useMemo, useRef, type ReactElement} from 'react';
 import {recordCategories} from '../../../domain/catalog';
 import type {CategoryCounts} from '../../../domain/statistics';
 import type {Palette} from '../../../theme/palette';
 import {useColors} from '../../../theme/themes';
 import {pixelFont} from '../../../theme/typography';
+import {useFocusedValue} from '../../../utils/useFocusedValue';
 
 registerExtensions([SVGRenderer]);
 
@@ -72,6 +73,10 @@ export function StackedBarChart({
   height,
 }: StackedBarChartProps): ReactElement {
   const colors = useColors();
+  // A change of theme or language redraws a hidden chart only when its tab is opened.
+  const option = useFocusedValue(
+    useMemo(() => createOption(bars, colors), [bars, colors]),
+  );
   const chartElement = useRef<HTMLElement>(null);
 
   useEffect(() => {
@@ -80,9 +85,9 @@ export function StackedBarChart({
       width,
       height,
     });
-    chart.setOption(createOption(bars, colors));
+    chart.setOption(option);
     return () => chart.dispose();
-  }, [bars, colors, width, height]);
+  }, [option, width, height]);
 
   return <SvgChart ref={chartElement} handleGesture={false} />;
 }

@@ -18,12 +18,35 @@ import {
   listYearsWithData,
   type History,
   type Period,
+  type Statistics,
 } from '../../../domain/statistics';
 import {spacing} from '../../../theme/metrics';
 import {MonthlyChartCard, YearlyChartCard} from './chartCards';
 import {HeatMapCard} from './HeatMapCard';
 import {TimelineCard} from './TimelineCard';
 import {TotalsCard} from './TotalsCard';
+
+interface StatsDetailsProps {
+  history: History;
+  period: Period;
+  statistics: Statistics;
+}
+
+const StatsDetails = memo(function StatsDetails({
+  history,
+  period,
+  statistics,
+}: StatsDetailsProps): ReactElement {
+  return (
+    <>
+      <MonthlyChartCard statistics={statistics} />
+      {statistics.yearlyCounts.length > 1 && (
+        <YearlyChartCard statistics={statistics} />
+      )}
+      <TimelineCard history={history} period={period} />
+    </>
+  );
+});
 
 export const StatsReport = memo(function StatsReport({
   history,
@@ -44,8 +67,14 @@ export const StatsReport = memo(function StatsReport({
     () => computeStatistics(history, period, today),
     [history, period, today],
   );
-  // The cards below the first screenful are rendered after its paint.
-  const isFirstPaintDone = useDeferredValue(true, false);
+  // The cards below the first screenful are rendered after its paint, also when the period changes.
+  const details = useDeferredValue<StatsDetailsProps | null>(
+    useMemo(
+      () => ({history, period, statistics}),
+      [history, period, statistics],
+    ),
+    null,
+  );
 
   return (
     <>
@@ -73,15 +102,7 @@ export const StatsReport = memo(function StatsReport({
           records={history.records}
           years={period === 'all' ? years : [period]}
         />
-        {isFirstPaintDone && (
-          <>
-            <MonthlyChartCard statistics={statistics} />
-            {statistics.yearlyCounts.length > 1 && (
-              <YearlyChartCard statistics={statistics} />
-            )}
-            <TimelineCard history={history} period={period} />
-          </>
-        )}
+        {details && <StatsDetails {...details} />}
       </ScrollContent>
     </>
   );
