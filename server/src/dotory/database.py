@@ -5,7 +5,7 @@ from typing import Any, ClassVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, DateTime, ForeignKey, MetaData, Text, exc
+from sqlalchemy import ColumnElement, DateTime, ForeignKey, MetaData, Result, Text, exc
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -38,6 +38,12 @@ class UserOwned:
 def get_response_columns(model: type[Base], schema: type[BaseModel]) -> list[ColumnElement[Any]]:
     """Get the columns of `model` that have the names of the fields of `schema`."""
     return [model.__table__.columns[name] for name in schema.model_fields]
+
+
+def fetch_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Fetch all rows. Pydantic validates a dict several times faster than a RowMapping."""
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 class DatabaseUnavailableError(Exception):

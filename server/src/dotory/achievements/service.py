@@ -12,6 +12,7 @@ from dotory.achievements.summary import summarize_activity
 from dotory.auth.context import UserContext
 from dotory.catalog.service import ACHIEVEMENTS
 from dotory.clock import get_local_date
+from dotory.database import fetch_dicts
 
 CATALOG_INDEX_BY_ID = {achievement.id: index for index, achievement in enumerate(ACHIEVEMENTS)}
 # Record dates older than the longest streak rule cannot affect an evaluation.
@@ -53,7 +54,7 @@ def get_unlock_sort_key(unlock: Unlock) -> tuple[datetime, int]:
 
 async def get_book(context: UserContext) -> Book:
     connection, owner = context.connection, {"owner_id": context.user_id}
-    unlock_rows = (await connection.execute(queries.SELECT_UNLOCKS, owner)).mappings()
+    unlock_rows = fetch_dicts(await connection.execute(queries.SELECT_UNLOCKS, owner))
     result = await connection.execute(queries.SELECT_RECORD_COUNT_AND_DATES, owner)
     record_count, record_dates = result.one()
     today = get_local_date(context.now, context.timezone)

@@ -8,7 +8,7 @@ from dotory.achievements.service import evaluate_rules
 from dotory.auth.context import UserContext
 from dotory.catalog.service import DISTRICT_NAMES
 from dotory.clock import get_local_date
-from dotory.database import get_response_columns
+from dotory.database import fetch_dicts, get_response_columns
 from dotory.errors import ApiError, ErrorCode, InvalidFieldsError, RateLimitedError
 from dotory.regions.models import VisitRow
 from dotory.regions.schemas import RegionCheck, RegionCheckResult, Visit, VisitList, VisitSource
@@ -75,4 +75,4 @@ async def list_visits(context: UserContext) -> VisitList:
             VisitRow.first_visited_on, VisitRow.province, VisitRow.district
         )
     )
-    return VisitList(visits=[Visit.model_validate(row) for row in result.mappings()])
+    return VisitList(visits=fetch_dicts(result))
