@@ -11,7 +11,17 @@ export interface DayRun {
 export function findDayRuns(dates: Iterable<LocalDate>): DayRun[] {
   // A typed array sorts numerically without calling a comparator.
   const days = new Int32Array([...new Set(dates)].map(toDayNumber)).sort();
-  return mergeSortedRuns([...days].map(day => ({firstDay: day, lastDay: day})));
+  const runs: DayRun[] = [];
+  let run: DayRun | undefined;
+  for (const day of days) {
+    if (run?.lastDay === day - 1) {
+      run.lastDay = day;
+    } else {
+      run = {firstDay: day, lastDay: day};
+      runs.push(run);
+    }
+  }
+  return runs;
 }
 
 /** Returns the maximal runs of `runs` and `dates` together, oldest first. */
