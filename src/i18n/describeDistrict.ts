@@ -1,5 +1,9 @@
 import type {TFunction} from 'i18next';
-import {findDistrictByName, type District} from '../domain/catalog';
+import {
+  findDistrictByName,
+  findProvince,
+  type District,
+} from '../domain/catalog';
 import type {Language, LocalizedText, Visit} from '../domain/types';
 
 export function getDistrictName(district: District): LocalizedText {
@@ -18,7 +22,7 @@ export function describeDistrict(
       ? {province: row.provinceEn, district: row.districtEn}
       : visit;
   // Sejong is both a province and its only district.
-  return province === district
+  return findProvince(visit.province)?.districts.length === 1
     ? district
     : t('regions.districtInProvince', {province, district});
 }
