@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
+import {minTouchSize} from '../../src/theme/metrics';
 import {maxFontScale} from '../../src/theme/typography';
 
 const SMALL_PHONE = {width: 320, height: 568};
@@ -11,11 +12,32 @@ async function waitForLayout(page: Page): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
-/** Fails the test on a serious or critical axe finding in the current state, in either theme. */
+/** Runs in the browser. Returns the names of the controls with a side below `minSize`. */
+function listSmallControls(minSize: number): string[] {
+  const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'];
+  const selector = roles.map(role => `[role="${role}"]`).join();
+  return [...document.querySelectorAll<HTMLElement>(selector)]
+    .filter(
+      control =>
+        control.checkVisibility() && !control.closest('[aria-hidden="true"]'),
+    )
+    .filter(
+      control => Math.min(control.offsetWidth, control.offsetHeight) < minSize,
+    )
+    .map(control => control.ariaLabel ?? control.innerText);
+}
+
+/** Fails the test on a small touch target, or on a serious or critical axe finding in either theme. */
 export async function checkAccessibility(
   page: Page,
   name: string,
 ): Promise<void> {
+  expect
+    .soft(
+      await page.evaluate(listSmallControls, minTouchSize),
+      `${name}: small touch targets`,
+    )
+    .toEqual([]);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({colorScheme});
     await waitForLayout(page);
