@@ -26,22 +26,6 @@ function toConnectionString(databaseUrl: URL): string {
   return url.href;
 }
 
-async function runQueryAt(
-  databaseUrl: URL,
-  sql: string,
-  values: string[],
-): Promise<number> {
-  const client = new Client({
-    connectionString: toConnectionString(databaseUrl),
-  });
-  await client.connect();
-  try {
-    return (await client.query(sql, values)).rowCount ?? 0;
-  } finally {
-    await client.end();
-  }
-}
-
 /** A uniquely named database on the server of `DATABASE_URL`. The API's dev entry creates it. */
 export class TemporaryDatabase {
   readonly name: string;
@@ -69,15 +53,19 @@ export class TemporaryDatabase {
     );
   }
 
-  /** Runs `sql` in this database and returns the row count. */
-  runQuery(sql: string, values: string[] = []): Promise<number> {
-    return runQueryAt(new URL(this.url), sql, values);
-  }
-
   /** Runs `sql` in the maintenance database and returns the row count. */
-  private runAdminQuery(sql: string, values: string[] = []): Promise<number> {
+  private async runAdminQuery(
+    sql: string,
+    values: string[] = [],
+  ): Promise<number> {
     const url = new URL(this.url);
     url.pathname = '/postgres';
-    return runQueryAt(url, sql, values);
+    const client = new Client({connectionString: toConnectionString(url)});
+    await client.connect();
+    try {
+      return (await client.query(sql, values)).rowCount ?? 0;
+    } finally {
+      await client.end();
+    }
   }
 }
