@@ -1,4 +1,4 @@
-import {useDeferredValue, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
 import {ChipTabs} from '../../../components/ChipTabs';
@@ -21,8 +21,13 @@ export function SearchView({
   const inputRef = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
   const [categoryId, setCategoryId] = useState<RecordCategoryId | null>(null);
-  // The results render at a lower priority, so a long list never delays a keystroke.
-  const deferredQuery = useDeferredValue(query);
+  const [searchedQuery, setSearchedQuery] = useState(query);
+  // The results follow the keystroke in a task of their own. A deferred value would
+  // wait for the list to finish mounting, because each batch of rows interrupts it.
+  useEffect(() => {
+    const timer = setTimeout(() => setSearchedQuery(query));
+    return () => clearTimeout(timer);
+  }, [query]);
 
   const clearQuery = (): void => {
     inputRef.current?.focus();
@@ -69,7 +74,7 @@ export function SearchView({
       />
       <SearchResults
         records={records}
-        query={deferredQuery}
+        query={searchedQuery}
         categoryId={categoryId}
         onChangeCategory={setCategoryId}
       />
