@@ -12,7 +12,7 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   openSettings: 'Open Settings',
-  offline: 'Offline. Records are kept on this phone and sync later.',
+  offline: 'Offline. New records will sync later.',
   distance: '{{distance}} km',
   recordCount_one: '{{count, number}} record',
   recordCount_other: '{{count, number}} records',
