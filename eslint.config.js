@@ -1,6 +1,6 @@
+const {defineConfig} = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
-const {defineConfig} = require('eslint/config');
 
 const layerImports = {
   domain: ['platform', 'services', 'context', 'components', 'screens'],

@@ -2,9 +2,9 @@ import concurrently, {
   type ConcurrentlyCommandInput,
   type ConcurrentlyResult,
 } from 'concurrently';
+import once from 'lodash-es/once';
 import {existsSync} from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
-import once from 'lodash-es/once';
 import which from 'which';
 import {createSampleAccounts} from '../dev/sampleData/createSampleAccounts';
 import {testLogins} from '../dev/sampleData/testLogins';

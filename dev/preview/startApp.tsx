@@ -28,8 +28,9 @@ export async function startApp(): Promise<void> {
   window.previewDevice = device;
 
   // Skia's web module reads CanvasKit when it is evaluated, so the app loads only now.
-  const {DotoryApp}: typeof import('../../src/DotoryApp') =
-    require('../../src/DotoryApp');
+  const {
+    DotoryApp,
+  }: typeof import('../../src/DotoryApp') = require('../../src/DotoryApp');
   AppRegistry.registerComponent('main', () => DotoryApp);
   AppRegistry.runApplication('main', {
     rootTag: document.getElementById('root'),

@@ -1,10 +1,7 @@
 import {useStore} from 'zustand';
 import {useAccount} from './useAccount';
 import {useIsOnline} from './useIsOnline';
-import {
-  useDownloadProgress,
-  type DownloadProgress,
-} from './useSyncStatus';
+import {useDownloadProgress, type DownloadProgress} from './useSyncStatus';
 
 export interface FirstDownload extends DownloadProgress {
   /** True while the device is offline or the latest sync pass failed. */
