@@ -9,10 +9,11 @@ test('holds the focus inside an open sheet', async ({
   credentials,
   page,
   phone,
+  t,
 }) => {
   await addRemoteRecords(account, [{title: 'Baked bread'}]);
   await launchOnRecord(phone, credentials, 'Baked bread');
-  await openRecordMenu(phone, 'Baked bread');
+  await openRecordMenu(phone, t, 'Baked bread');
 
   for (let pressCount = 0; pressCount < TAB_PRESS_COUNT; pressCount += 1) {
     await page.keyboard.press('Tab');
